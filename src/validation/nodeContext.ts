@@ -1,0 +1,10 @@
+import type { ParsedNode, YAMLMap, YAMLSeq } from 'yaml';
+
+/** Where a node stands in its document. */
+export interface NodeContext {
+  text: string;
+  parent: YAMLMap.Parsed | YAMLSeq.Parsed | undefined;
+  /** The key of the nearest pair whose value is or contains the node. */
+  key: ParsedNode | undefined;
+  isKey: boolean;
+}

@@ -1,0 +1,61 @@
+// CodeMirror's text is an immutable tree, and an edit replaces only the nodes on one path.
+// With a cached summary of each node, a scan over any number of lines is logarithmic.
+
+import type { Text } from '@codemirror/state';
+import { summarizeLine } from '../src/syntax/lineLevels';
+import type { Direction, LineRun, LineSource } from '../src/syntax/types';
+
+const summaries = new WeakMap<Text, LineRun>();
+
+function joinRuns(first: LineRun, second: LineRun): LineRun {
+  const minLevel = Math.min(first.minLevel, second.minLevel);
+  return {
+    lineCount: first.lineCount + second.lineCount,
+    minLevel,
+    minLevelCount:
+      (first.minLevel === minLevel ? first.minLevelCount : 0) +
+      (second.minLevel === minLevel ? second.minLevelCount : 0),
+  };
+}
+
+function summarizeNode(node: Text): LineRun {
+  let summary = summaries.get(node);
+  if (!summary) {
+    const runs = node.children
+      ? node.children.map(summarizeNode)
+      : node.toJSON().map(summarizeLine);
+    summary = runs.reduce(joinRuns);
+    summaries.set(node, summary);
+  }
+  return summary;
+}
+
+/** Implements `LineSource.findRun`, with `lineNumber` relative to `node`. */
+function findRun(
+  node: Text,
+  lineNumber: number,
+  direction: Direction,
+  minLevel: number,
+): LineRun | undefined {
+  if (lineNumber === (direction === 1 ? 1 : node.lines)) {
+    const summary = summarizeNode(node);
+    if (summary.minLevel >= minLevel) return summary;
+  }
+  let childLine = lineNumber;
+  for (const child of node.children ?? []) {
+    if (childLine <= child.lines) {
+      return findRun(child, childLine, direction, minLevel);
+    }
+    childLine -= child.lines;
+  }
+  return undefined;
+}
+
+export function createTextLineSource(text: Text): LineSource {
+  return {
+    lineCount: text.lines,
+    getLine: lineNumber => text.line(lineNumber).text,
+    findRun: (lineNumber, direction, minLevel) =>
+      findRun(text, lineNumber, direction, minLevel),
+  };
+}

@@ -1,0 +1,54 @@
+import type { WorkerRequest, WorkerResponse } from './worker/types';
+
+export const TASK_TIMEOUT_MS = 60_000;
+
+interface PendingRequest {
+  resolve: (response: WorkerResponse) => void;
+  timeoutId: ReturnType<typeof setTimeout>;
+}
+
+export interface WorkerClient {
+  /** Resolves to null if the task throws, the worker fails or `TASK_TIMEOUT_MS` passes. */
+  sendRequest: (request: WorkerRequest) => Promise<WorkerResponse>;
+}
+
+/** Calls `createWorker` on the first request, and on the first one after each failure. */
+export function createWorkerClient(createWorker: () => Worker): WorkerClient {
+  let worker: Worker | null = null;
+  const pendingRequests: PendingRequest[] = [];
+
+  function resolveOldestRequest(response: WorkerResponse): void {
+    const request = pendingRequests.shift();
+    clearTimeout(request?.timeoutId);
+    request?.resolve(response);
+  }
+
+  function terminateWorker(): void {
+    worker?.terminate();
+    worker = null;
+    while (pendingRequests.length > 0) resolveOldestRequest(null);
+  }
+
+  function startWorker(): Worker {
+    const newWorker = createWorker();
+    newWorker.onmessage = (event: MessageEvent<WorkerResponse>) =>
+      resolveOldestRequest(event.data);
+    newWorker.onerror = terminateWorker;
+    return newWorker;
+  }
+
+  return {
+    sendRequest: request =>
+      new Promise(resolve => {
+        const timeoutId = setTimeout(terminateWorker, TASK_TIMEOUT_MS);
+        pendingRequests.push({ resolve, timeoutId });
+        // An engine that blocks the worker either throws here or fires `error` later.
+        try {
+          worker ??= startWorker();
+          worker.postMessage(request);
+        } catch {
+          terminateWorker();
+        }
+      }),
+  };
+}

@@ -17,4 +17,6 @@ export interface Services {
   uncaughtErrors: UncaughtErrors;
   backButton: BackButton;
   EditorWebView: ComponentType<EditorWebViewProps>;
+  /** Whether the renderer has `Animated`'s native driver. True on a device. */
+  hasNativeAnimations: boolean;
 }

@@ -1,0 +1,35 @@
+import type { EditorContext } from '../editorContext';
+import { sendMarkers } from './diagnosticActions';
+import { validateDocument } from './validateDocument';
+
+const CHECK_DEBOUNCE_MS = 1000;
+
+/** Runs Check while typing, and keeps the page's markers current. */
+export function watchDiagnostics(context: EditorContext): void {
+  const { page, session, settings } = context;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function validateIfEnabled(): void {
+    if (
+      settings.getState().checkWhileTyping &&
+      page.store.getState().status === 'ready' &&
+      !session.getState().hasValidationFailed
+    ) {
+      void validateDocument(context);
+    }
+  }
+
+  page.store.subscribe((state, previous) => {
+    if (state.status !== previous.status) validateIfEnabled();
+  });
+
+  session.subscribe((state, previous) => {
+    const hasNewText = state.id !== previous.id || state.text !== previous.text;
+    if (hasNewText) {
+      clearTimeout(timer);
+      timer = setTimeout(validateIfEnabled, CHECK_DEBOUNCE_MS);
+    }
+    if (hasNewText || state.validation !== previous.validation)
+      sendMarkers(context);
+  });
+}

@@ -1,0 +1,126 @@
+import { Appearance } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+import { parseAdPacing, type AdPacing } from '../ads/adPacing';
+import { createAdController } from '../ads/createAdController';
+import { createConnectivityStore } from '../connectivity/connectivityStore';
+import { scrubDocument, scrubError } from '../crash/scrubCrash';
+import { createDialogStore } from '../dialogs/dialogStore';
+import { watchDiagnostics } from '../editor/diagnostics/watchDiagnostics';
+import type { EditorContext, OpenRequest } from '../editor/editorContext';
+import {
+  createExclusiveOperation,
+  isPending,
+} from '../editor/exclusiveOperation';
+import { watchOfflineNotice } from '../editor/offlineNotice';
+import { openIncomingFile } from '../editor/open/openDocument';
+import { PageConnection } from '../editor/page/PageConnection';
+import { createSearchStore } from '../editor/search/searchStore';
+import { watchSearch } from '../editor/search/watchSearch';
+import { createSessionStore } from '../editor/session/sessionStore';
+import { watchAppState } from '../editor/watchAppState';
+import { watchKeyboard } from '../editor/watchKeyboard';
+import { parseRecentFiles } from '../files/recentFiles';
+import { parseSettings } from '../settings/settings';
+import {
+  createPersistedStore,
+  type PersistedStore,
+} from '../storage/createPersistedStore';
+import type { Services } from './services';
+
+/** All state of the running app. It lives outside React, and so outlasts a remount. */
+export interface Runtime extends EditorContext {
+  services: Services;
+  adPacing: PersistedStore<AdPacing>;
+  /** True once the stored values have been read. */
+  isStarted: StoreApi<boolean>;
+}
+
+/** Sends a scrubbed report of `error`. It never rejects. */
+export async function reportCrash(
+  { services, session }: Runtime,
+  error: unknown,
+): Promise<void> {
+  const document = session.getState().isOpen ? session.getState() : null;
+  await services.crashReporter
+    .record(scrubError(error), scrubDocument(document))
+    .catch(() => undefined);
+}
+
+function createRuntime(services: Services): Runtime {
+  const { adService, fileStore, storage } = services;
+  const adPacing = createPersistedStore(storage, 'adPacing', parseAdPacing);
+  const dialogs = createDialogStore();
+  const session = createSessionStore();
+  const opening = createStore<{ request: OpenRequest | null }>(() => ({
+    request: null,
+  }));
+  const saving = createExclusiveOperation<boolean>();
+  const isEditorBusy = () =>
+    session.getState().dirty ||
+    isPending(saving) ||
+    opening.getState().request !== null;
+
+  return {
+    services,
+    fileStore,
+    adPacing,
+    dialogs,
+    session,
+    opening,
+    saving,
+    ads: createAdController({
+      adService,
+      pacing: adPacing,
+      dialogs,
+      isEditorBusy,
+    }),
+    connectivity: createConnectivityStore(services.connectivity),
+    recentFiles: createPersistedStore(storage, 'recent', parseRecentFiles),
+    settings: createPersistedStore(storage, 'settings', parseSettings),
+    search: createSearchStore(),
+    page: new PageConnection(),
+    leaving: createExclusiveOperation(),
+    validating: createExclusiveOperation(),
+    isStarted: createStore(() => false),
+  };
+}
+
+async function startRuntime(runtime: Runtime): Promise<void> {
+  const { adPacing, ads, fileStore, recentFiles, services, settings } = runtime;
+  services.uncaughtErrors.subscribe(error => reportCrash(runtime, error));
+  // The keyboard, the navigation bar and the pickers follow this override.
+  settings.subscribe(({ theme }, previous) => {
+    if (theme === previous.theme) return;
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  });
+
+  await Promise.all([
+    settings.loadValue(),
+    recentFiles.loadValue(),
+    adPacing.loadValue(),
+  ]);
+
+  watchAppState(runtime);
+  watchDiagnostics(runtime);
+  watchKeyboard(runtime);
+  watchOfflineNotice(runtime);
+  watchSearch(runtime);
+  fileStore.subscribeToIncomingFiles(
+    grant => void openIncomingFile(runtime, grant),
+  );
+  runtime.isStarted.setState(true);
+  await ads.offerAppOpenAd();
+}
+
+const runtimes = new WeakMap<Services, Runtime>();
+
+/** Returns the one runtime of `services`. Android remounts `App` when it recreates the activity. */
+export function getRuntime(services: Services): Runtime {
+  let runtime = runtimes.get(services);
+  if (!runtime) {
+    runtime = createRuntime(services);
+    runtimes.set(services, runtime);
+    void startRuntime(runtime);
+  }
+  return runtime;
+}

@@ -1,0 +1,17 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { Connectivity } from '../connectivity/connectivity';
+
+export function createDeviceConnectivity(): Connectivity {
+  // Only iOS sends this probe. The default URL is Google's, which would report
+  // offline wherever Google is blocked. `configure` removes existing listeners.
+  NetInfo.configure({
+    reachabilityUrl: 'https://captive.apple.com/hotspot-detect.html',
+    reachabilityTest: response => Promise.resolve(response.status === 200),
+  });
+
+  return {
+    addEventListener: listener => NetInfo.addEventListener(listener),
+    // `NetInfo.fetch` returns the cached state.
+    fetch: () => NetInfo.refresh(),
+  };
+}

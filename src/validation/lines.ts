@@ -69,3 +69,13 @@ export function findLastLine(
   }
   return last;
 }
+
+/** Returns the start of the line if only spaces and tabs precede `offset` on it. */
+export function findIndentationStart(
+  text: string,
+  offset: number,
+): number | undefined {
+  let start = offset;
+  while (text[start - 1] === ' ' || text[start - 1] === '\t') start -= 1;
+  return start === 0 || text[start - 1] === '\n' ? start : undefined;
+}

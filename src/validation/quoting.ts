@@ -1,5 +1,10 @@
 import type { QuickFix } from './types';
 
+export const NEEDS_QUOTES = {
+  code: 'needsQuotes',
+  title: 'Value needs quotes',
+};
+
 /** Returns a quoted scalar whose value is exactly the single-line `value`. */
 export function quoteValue(value: string): string {
   return /["\\]/.test(value) ? `'${value.replace(/'/g, "''")}'` : `"${value}"`;

@@ -1,9 +1,11 @@
 import { checkSegment, type SegmentResult } from './checkSegment';
+import { TOO_COMPLEX_CODE } from './complexity';
+import { mapOffsets, type Finding, type Findings } from './finding';
+import { MAX_DIAGNOSTIC_COUNT } from './limits';
+import { TEMPLATE_CODE } from './syntax/template';
 
-export interface CheckedSegment {
-  start: number;
-  /** Its offsets are relative to `start`. */
-  result: SegmentResult;
+interface StreamResult extends Findings {
+  documentCount: number;
 }
 
 /** Holds the segments of the last checked text only, which bounds its size. */
@@ -26,18 +28,54 @@ function copyResult(result: SegmentResult): SegmentResult {
   return JSON.parse(JSON.stringify(result)) as SegmentResult;
 }
 
-/** Checks each segment of `text` that the previous call did not already check. */
-export function checkSegments(text: string): CheckedSegment[] {
-  const results = new Map<string, SegmentResult>();
-  const segments = findSegmentStarts(text).map((start, index, starts) => {
+function appendFindings(
+  target: Finding[],
+  findings: Finding[],
+  segmentStart: number,
+): Finding[] {
+  for (const finding of findings.slice(
+    0,
+    MAX_DIAGNOSTIC_COUNT - target.length,
+  )) {
+    target.push(mapOffsets(finding, offset => segmentStart + offset));
+  }
+  return target;
+}
+
+/**
+ * Checks each segment of `text` that the previous call did not already check.
+ * Segments after the last reported error contribute only their document count.
+ */
+export function checkSegments(text: string): StreamResult {
+  const stream: StreamResult = { documentCount: 0, errors: [], warnings: [] };
+  const previousResults = cachedResults;
+  cachedResults = new Map();
+  const starts = findSegmentStarts(text);
+  let isReporting = true;
+
+  for (const [index, start] of starts.entries()) {
     const source = text.slice(start, starts[index + 1]);
-    const result =
-      cachedResults.get(source) ??
-      results.get(source) ??
-      copyResult(checkSegment(source));
-    results.set(source, result);
-    return { start, result };
-  });
-  cachedResults = results;
-  return segments;
+    let result = cachedResults.get(source) ?? previousResults.get(source);
+    if (!result || (isReporting && !result.isComplete)) {
+      result = copyResult(checkSegment(source, isReporting));
+    }
+    cachedResults.set(source, result);
+    stream.documentCount += result.documentCount;
+
+    if (result.errors[0]?.code === TOO_COMPLEX_CODE) {
+      return {
+        ...stream,
+        errors: appendFindings([], result.errors, start),
+        warnings: [],
+      };
+    }
+    if (!isReporting) continue;
+    appendFindings(stream.errors, result.errors, start);
+    appendFindings(stream.warnings, result.warnings, start);
+    const isTemplate = result.errors.some(({ code }) => code === TEMPLATE_CODE);
+    // What an unrendered template appears to mean is of no interest.
+    if (isTemplate) stream.warnings = [];
+    isReporting = !isTemplate && stream.errors.length < MAX_DIAGNOSTIC_COUNT;
+  }
+  return stream;
 }

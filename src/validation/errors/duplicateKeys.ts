@@ -1,5 +1,5 @@
 import { isAlias, isScalar } from 'yaml';
-import type { ParsedNode, YAMLMap } from 'yaml';
+import type { ParsedNode } from 'yaml';
 import { formatSnippet, type Finding } from '../finding';
 
 /** Equal keys have equal identities. A collection equals only itself. */
@@ -37,16 +37,17 @@ function describeDuplicate(
   };
 }
 
-export function* findDuplicateKeys(
+/** Returns a function to call with each key of one map, in order. */
+export function createDuplicateKeyCheck(
   text: string,
-  map: YAMLMap.Parsed,
-): Iterable<Finding> {
-  if (map.items.length < 2) return;
+): (key: ParsedNode) => Finding | undefined {
   const firstOffsets = new Map<unknown, number>();
-  for (const { key } of map.items) {
+  return key => {
     const identity = getKeyIdentity(key);
     const firstOffset = firstOffsets.get(identity);
-    if (firstOffset === undefined) firstOffsets.set(identity, key.range[0]);
-    else yield describeDuplicate(text, key, firstOffset);
-  }
+    if (firstOffset !== undefined)
+      return describeDuplicate(text, key, firstOffset);
+    firstOffsets.set(identity, key.range[0]);
+    return undefined;
+  };
 }

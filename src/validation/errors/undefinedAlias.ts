@@ -1,6 +1,6 @@
 import type { Alias } from 'yaml';
 import { formatSnippet, type Finding } from '../finding';
-import { createQuotingFix } from '../quoting';
+import { createQuotingFix, NEEDS_QUOTES } from '../quoting';
 
 /** Describes an alias that no earlier anchor of its document defines. */
 export function describeUndefinedAlias({
@@ -11,8 +11,7 @@ export function describeUndefinedAlias({
   const isWildcard = /^[./*:@-]|\*/.test(name);
   if (isWildcard) {
     return {
-      code: 'needsQuotes',
-      title: 'Value needs quotes',
+      ...NEEDS_QUOTES,
       message: `${formatSnippet(source)} starts with “*”, so it is read as a reference to an anchor. Put quotes around it.`,
       offset: range[0],
       // The colon of `*.lan: value` is lexed as part of the alias.

@@ -53,7 +53,10 @@ export function parseStream(text: string): ParsedStream {
   let first: YAMLError | undefined;
   for (const { errors } of [...documents, composer.streamInfo()]) {
     for (const error of errors) {
-      const isEarlier = !first || error.pos[0] < first.pos[0];
+      // Of two errors at one offset, the longer one shows where the parser noticed it.
+      const isEarlier =
+        !first ||
+        (error.pos[0] - first.pos[0] || first.pos[1] - error.pos[1]) < 0;
       if (isEarlier && !isTabOnBlankLine(text, error)) first = error;
     }
   }

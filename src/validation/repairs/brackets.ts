@@ -1,0 +1,125 @@
+import type { Finding } from '../finding';
+import { splitLine } from '../layout/entries';
+import {
+  findLastLine,
+  findNextContentLine,
+  getLine,
+  type Line,
+} from '../lines';
+import type { ErrorSite } from '../syntax/errorSite';
+import { createInsertion, type TextEdit } from '../textEdit';
+import type { Repair } from './repair';
+
+function getClosingBracket(openingBracket: string): string {
+  return openingBracket === '[' ? ']' : '}';
+}
+
+/** Returns the offset after the line's content. A `#` with a quote after it may be quoted text. */
+function findContentEnd({ start, source }: Line): number {
+  const lastQuoteIndex = Math.max(
+    source.lastIndexOf('"'),
+    source.lastIndexOf("'"),
+  );
+  const firstQuoteIndex = source.search(/["']|$/);
+  const firstIndex = source.indexOf(' #');
+  const index =
+    firstIndex < firstQuoteIndex
+      ? firstIndex
+      : source.indexOf(' #', lastQuoteIndex);
+  return (
+    start + (index === -1 ? source : source.slice(0, index)).trimEnd().length
+  );
+}
+
+export function describeUnclosedBracket(text: string, offset: number): Finding {
+  const bracket = text[offset];
+  return {
+    code: 'unclosedBracket',
+    title: 'Unclosed bracket',
+    message: `The “${bracket}” that opens here is never closed. Add “${getClosingBracket(bracket)}” after its last item.`,
+    offset,
+  };
+}
+
+export function proposeClosingBrackets({
+  text,
+  error,
+  bracketOffsets,
+}: ErrorSite): Repair[] {
+  if (bracketOffsets.length === 0) return [];
+  const offset = bracketOffsets[bracketOffsets.length - 1];
+  const bracket = getClosingBracket(text[offset]);
+  const createRepair = (edit: TextEdit, cost: number): Repair => ({
+    finding: describeUnclosedBracket(text, offset),
+    edit,
+    label: 'Close the bracket',
+    cost,
+    isEvident: !',[{'.includes(text[edit.start - 1]),
+  });
+
+  const firstLine = getLine(text, offset);
+  const { contentColumn, key } = splitLine(firstLine.source);
+  const parentColumn = key === undefined ? firstLine.indent : contentColumn;
+  const lastLine = findLastLine(
+    text,
+    firstLine,
+    line => line.indent > parentColumn && line.start <= error.start,
+  );
+  const end = findContentEnd(lastLine);
+  const padding = text[offset + 1] === ' ' ? ' ' : '';
+  const allBrackets = bracketOffsets
+    .map(start => getClosingBracket(text[start]))
+    .reverse()
+    .join('');
+
+  const repairs = [createRepair(createInsertion(end, padding + bracket), 0)];
+  if (text[end - 1] === ',')
+    repairs.push(createRepair(createInsertion(end - 1, bracket), 2));
+  if (bracketOffsets.length > 1)
+    repairs.push(createRepair(createInsertion(end, allBrackets), 2));
+  if (/[\]}]/.test(text.charAt(error.start))) {
+    const insertion = createInsertion(error.start, bracket);
+    repairs.push(
+      createRepair(insertion, 4),
+      createRepair({ ...insertion, end: error.start + 1 }, 4),
+    );
+  }
+  return repairs;
+}
+
+/** Proposes a comma at the end of a line between brackets, or where the error is. */
+export function proposeMissingCommas(
+  { text, error, bracketOffsets }: ErrorSite,
+  line: Line,
+): Repair[] {
+  if (bracketOffsets.length === 0) return [];
+  const offsets = new Set([findContentEnd(line)]);
+  if (
+    error.message.startsWith('Missing ,') &&
+    error.start > line.start + line.indent &&
+    error.start < line.end
+  ) {
+    offsets.add(
+      line.start + text.slice(line.start, error.start).trimEnd().length,
+    );
+  }
+  if (!findNextContentLine(text, line)) offsets.delete(findContentEnd(line));
+  return Array.from(offsets)
+    .filter(
+      offset =>
+        offset > bracketOffsets[0] && !',[{:'.includes(text[offset - 1]),
+    )
+    .map(offset => ({
+      finding: {
+        code: 'missingComma',
+        title: 'Missing comma',
+        message:
+          'Items between brackets are separated by commas. Add a comma after this item.',
+        offset,
+      },
+      edit: createInsertion(offset, ','),
+      label: 'Add a comma',
+      cost: 0,
+      isEvident: /\s/.test(text.charAt(offset)),
+    }));
+}

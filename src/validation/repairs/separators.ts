@@ -1,0 +1,106 @@
+import { formatSnippet } from '../finding';
+import { splitLine } from '../layout/entries';
+import type { Line } from '../lines';
+import { stripComment } from '../quoting';
+import type { ErrorSite } from '../syntax/errorSite';
+import type { Repair } from './repair';
+
+const FULL_WIDTH_COLON = '：';
+const MAX_COLON_COUNT = 3;
+const LATER_COLON_COST = 2;
+
+function describeMissingSpace(
+  text: string,
+  offset: number,
+  subject: string,
+): string {
+  return text[offset + 1] === '\u00a0'
+    ? `${subject} is followed by a non-breaking space. Replace it with an ordinary space.`
+    : `${subject} has no space after it. Add a space after the ${text[offset] === '-' ? 'dash' : 'colon'}.`;
+}
+
+function createSpaceRepair(
+  text: string,
+  offset: number,
+  subject: string,
+): Repair {
+  const start = offset + 1;
+  return {
+    finding: {
+      code: 'missingSpace',
+      title: 'Missing space',
+      message: describeMissingSpace(text, offset, subject),
+      offset,
+    },
+    edit: {
+      start,
+      end: text[start] === '\u00a0' ? start + 1 : start,
+      insertedText: ' ',
+    },
+    label: 'Add a space',
+    cost: 0,
+    isEvident: true,
+  };
+}
+
+/** Makes the ordinary or full-width colon at `offset` end `key`. */
+function createColonRepair(text: string, offset: number, key: string): Repair {
+  if (text[offset] !== FULL_WIDTH_COLON) {
+    return createSpaceRepair(
+      text,
+      offset,
+      `The colon of ${formatSnippet(key)}`,
+    );
+  }
+  const hasSpace = ' \n'.includes(text.charAt(offset + 1));
+  return {
+    finding: {
+      code: 'fullWidthColon',
+      title: 'Full-width colon',
+      message: `${formatSnippet(key)} is followed by a full-width colon “${FULL_WIDTH_COLON}”. Replace it with an ordinary colon and a space.`,
+      offset,
+    },
+    edit: {
+      start: offset,
+      end: offset + 1,
+      insertedText: hasSpace ? ':' : ': ',
+    },
+    label: 'Replace the colon',
+    cost: 0,
+    isEvident: true,
+  };
+}
+
+export function proposeColonRepairs({ text }: ErrorSite, line: Line): Repair[] {
+  const { contentColumn, key } = splitLine(line.source);
+  // In `a:{b: c}` and `a:"b: c"`, the colon that has a space belongs to the value.
+  if (key !== undefined && !/^[^\s"']+[:：](["'[{]|\S* )/.test(key)) return [];
+  const content = key ?? stripComment(line.source.slice(contentColumn));
+  const pattern = /:(?![ \t]|\/\/|$)|：/g;
+  pattern.lastIndex = /^["']/.test(content)
+    ? content.indexOf(content[0], 1)
+    : 1;
+
+  const repairs: Repair[] = [];
+  let match = pattern.exec(content);
+  while (match && repairs.length < MAX_COLON_COUNT) {
+    const offset = line.start + contentColumn + match.index;
+    repairs.push({
+      ...createColonRepair(text, offset, content.slice(0, match.index)),
+      cost: repairs.length * LATER_COLON_COST,
+    });
+    match = pattern.exec(content);
+  }
+  return repairs;
+}
+
+export function proposeDashRepairs({ text }: ErrorSite, line: Line): Repair[] {
+  if (!/^ *-[^ \t-]/.test(line.source)) return [];
+  return [
+    createSpaceRepair(
+      text,
+      line.start + line.indent,
+      'The dash of this list item',
+    ),
+  ];
+}

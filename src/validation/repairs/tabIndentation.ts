@@ -1,0 +1,53 @@
+import {
+  createSpaceIndentEdit,
+  getIndentation,
+  isTabIndented,
+  REPLACE_WITH_SPACES,
+  TAB_INDENTATION,
+} from '../indentation';
+import {
+  findNextContentLine,
+  findPreviousContentLine,
+  type Line,
+} from '../lines';
+import type { ErrorSite } from '../syntax/errorSite';
+import type { TextEdit } from '../textEdit';
+import { findCandidateIndents } from './columns';
+import type { Repair } from './repair';
+
+const TAB_WIDTHS = [2, 4];
+/** A tab is rarely typed where no indentation is meant. */
+const NO_INDENTATION_COST = 3;
+
+export function proposeTabReplacements(site: ErrorSite, line: Line): Repair[] {
+  if (!isTabIndented(line)) return [];
+  const { text } = site;
+  const createRepair = (edit: TextEdit, cost: number): Repair => ({
+    finding: {
+      ...TAB_INDENTATION,
+      offset: line.start + line.source.indexOf('\t'),
+    },
+    edit,
+    label: REPLACE_WITH_SPACES,
+    cost,
+    isEvident: true,
+  });
+
+  const end = line.start + getIndentation(line).length;
+  const lineRepairs = findCandidateIndents(site, line).map(indent =>
+    createRepair(
+      { start: line.start, end, insertedText: ' '.repeat(indent) },
+      indent === 0 ? NO_INDENTATION_COST : 0,
+    ),
+  );
+
+  const [followsTab, precedesTab] = [
+    findPreviousContentLine(text, line),
+    findNextContentLine(text, line),
+  ].map(neighbor => neighbor && isTabIndented(neighbor));
+  if (followsTab || !precedesTab) return lineRepairs;
+  const blockRepairs = TAB_WIDTHS.map(tabWidth =>
+    createRepair(createSpaceIndentEdit(text, line, isTabIndented, tabWidth), 0),
+  );
+  return [...blockRepairs, ...lineRepairs];
+}

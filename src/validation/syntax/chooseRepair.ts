@@ -1,0 +1,101 @@
+import { getEntryCost } from '../layout/conventions';
+import { readEditedEntries } from '../layout/layout';
+import { findNextContentLine, getLine, getLineStart } from '../lines';
+import type { Repair } from '../repairs/repair';
+import type { ErrorSite } from './errorSite';
+import { findLookaheadEnd, getErrorEnd, type TrialRunner } from './trials';
+
+export interface RepairChoice {
+  repair: Repair;
+  /** False if a repair with a different meaning is about as likely. */
+  isClear: boolean;
+}
+
+interface RankedRepair {
+  repair: Repair;
+  cost: number;
+  /** Equal for repairs that produce the same data. */
+  meaning: string;
+}
+
+/** A repair is clear if each other one that works costs at least this much more. */
+const CLEAR_COST_MARGIN = 1.2;
+const MAX_TRIAL_COUNT = 40;
+
+function rankRepairs(site: ErrorSite, repairs: Repair[]): RankedRepair[] {
+  const { text, layout } = site;
+  const range = {
+    lineStart: getLineStart(
+      text,
+      Math.min(...repairs.map(({ edit }) => edit.start)),
+    ),
+    end: findLookaheadEnd(
+      text,
+      Math.max(getErrorEnd(site), ...repairs.map(({ edit }) => edit.end)),
+    ),
+  };
+  return repairs
+    .map(repair => {
+      const { edit } = repair;
+      const entries = readEditedEntries(text, layout, edit, range);
+      const cost = entries.reduce(
+        (sum, entry) => sum + getEntryCost(layout.conventions, entry),
+        repair.cost,
+      );
+      const isIndentation = /^(misalignedLine|tabIndentation)$/.test(
+        repair.finding.code,
+      );
+      const meaning = isIndentation
+        ? entries.map(({ depth }) => depth).join()
+        : JSON.stringify(edit);
+      return { repair, cost, meaning };
+    })
+    .sort((a, b) => a.cost - b.cost);
+}
+
+/** Returns the offset before which a remaining error shows that `repair` did not work. */
+function getRequiredProgress(
+  site: ErrorSite,
+  { edit, isEvident }: Repair,
+): number {
+  if (isEvident) return Math.max(site.error.start, edit.end) + 1;
+  const line = getLine(site.text, Math.max(getErrorEnd(site) - 1, edit.end));
+  const nextLine = findNextContentLine(site.text, line);
+  return (nextLine ? nextLine.start + nextLine.indent : site.text.length) + 1;
+}
+
+/** Returns the likeliest of the repairs after which the parser gets furthest. */
+export function chooseRepair(
+  site: ErrorSite,
+  repairs: Repair[],
+  runTrial: TrialRunner,
+): RepairChoice | undefined {
+  if (repairs.length === 0) return undefined;
+  let best: (RankedRepair & { progress: number }) | undefined;
+  let isClear = true;
+
+  for (const candidate of rankRepairs(site, repairs).slice(
+    0,
+    MAX_TRIAL_COUNT,
+  )) {
+    const isRival =
+      best !== undefined &&
+      candidate.cost < best.cost + CLEAR_COST_MARGIN &&
+      candidate.meaning !== best.meaning;
+    if (best?.progress === Infinity && !isRival) continue;
+    const progress = runTrial(candidate.repair.edit);
+    if (progress < getRequiredProgress(site, candidate.repair)) continue;
+    if (!best || progress > best.progress) {
+      best = { ...candidate, progress };
+      isClear = true;
+    } else if (isRival && progress === best.progress) {
+      isClear = false;
+    }
+  }
+  return (
+    best && {
+      repair: best.repair,
+      isClear: isClear && best.repair.label !== undefined,
+    }
+  );
+}

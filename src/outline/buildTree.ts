@@ -1,6 +1,7 @@
 import { NO_NODE, readNodes, type OutlineNode } from './readNodes';
 
-const ITEM_LABEL_KEYS = ['name', 'alias', 'id'];
+/** The keys whose value labels a list item, in order of preference. */
+export const ITEM_LABEL_KEYS = ['name', 'alias', 'id'];
 
 export interface OutlineTree {
   nodes: OutlineNode[];

@@ -27,7 +27,7 @@ function getCache(text: string): OutlineCache {
   return lastCache;
 }
 
-/** Returns the first key on the last line up to `caretLine` that starts a node, or else its innermost first item. */
+/** Of several nodes that start on one line, such as `- name: web`, the current one is the first key. */
 function findCurrentId({ nodes }: OutlineTree, caretLine: number): number {
   let currentId = 0;
   for (let id = 1; id < nodes.length && nodes[id].line <= caretLine; id++) {
@@ -138,7 +138,7 @@ function queryMatches(cache: OutlineCache, query: OutlineQuery): OutlineResult {
 
 /**
  * Returns one window of the outline of `text`, which has LF line endings.
- * Throws if `text` exceeds the nesting limit.
+ * Throws if `text` exceeds MAX_NESTING_DEPTH, or has more than MAX_NODE_COUNT rows.
  */
 export function queryOutline(text: string, query: OutlineQuery): OutlineResult {
   const cache = getCache(text);

@@ -1,10 +1,9 @@
 // Nests tokens by column and bracket. Unlike the parser, this keeps no syntax
 // tree in memory, and continues after an indentation error.
 
+import { MAX_NESTING_DEPTH, MAX_NODE_COUNT } from '../validation/limits';
 import { scanTokens, type Token } from './scanTokens';
 import type { OutlineRow } from './types';
-
-const MAX_NESTING_DEPTH = 200;
 
 export const NO_NODE = -1;
 
@@ -13,7 +12,7 @@ export interface OutlineNode {
   kind: OutlineRow['kind'];
   /** The key, the item's name or the document's title. Null where the position is the label. */
   name: string | null;
-  /** The whole scalar value. Empty for a collection. */
+  /** The whole scalar value. Empty for a collection that has entries. */
   value: string;
   parentId: number;
   /** The number of ancestors, the document included. */
@@ -56,7 +55,7 @@ class NodeReader {
       return;
     }
     switch (token.type) {
-      case 'flow-error-end':
+      case 'lexer-end':
         this.flowCollections = [];
         break;
       case 'doc-start':
@@ -99,7 +98,11 @@ class NodeReader {
         break;
       case 'flow-map-start':
       case 'flow-seq-start':
-        assertNestingDepth(this.flowCollections.length);
+        assertWithinLimit(
+          'Nesting depth',
+          this.flowCollections.length + 1,
+          MAX_NESTING_DEPTH,
+        );
         this.flowCollections.push({
           openingBracket: token,
           ownerId: this.openId,
@@ -145,7 +148,7 @@ class NodeReader {
         this.nodes.length = firstChildId;
       }
       this.openEntry('key', value, start);
-    } else if (firstChildId === null) {
+    } else if (firstChildId === null || firstChildId === this.nodes.length) {
       this.setValue(value, start.line);
     }
     return isKey;
@@ -226,7 +229,8 @@ class NodeReader {
   ): void {
     const parentId = this.openId;
     const level = parentId === NO_NODE ? 0 : this.nodes[parentId].level + 1;
-    assertNestingDepth(level);
+    assertWithinLimit('Nesting depth', level, MAX_NESTING_DEPTH);
+    assertWithinLimit('Node count', this.nodes.length + 1, MAX_NODE_COUNT);
     this.openId = this.nodes.length;
     this.nodes.push({
       kind,
@@ -242,9 +246,13 @@ class NodeReader {
   }
 }
 
-function assertNestingDepth(depth: number): void {
-  if (depth > MAX_NESTING_DEPTH) {
-    throw new Error(`Nesting depth exceeds ${MAX_NESTING_DEPTH}`);
+function assertWithinLimit(
+  quantity: string,
+  value: number,
+  limit: number,
+): void {
+  if (value > limit) {
+    throw new Error(`${quantity} exceeds ${limit}`);
   }
 }
 

@@ -1,8 +1,9 @@
 import { CST, Lexer } from 'yaml';
+import { getLineEnd } from '../validation/lines';
 
 export interface Token {
   /** Scalars of every style and aliases have the type `scalar`. */
-  type: CST.TokenType;
+  type: CST.TokenType | 'lexer-end';
   /** The resolved value of a scalar, otherwise the source. */
   value: string;
   offset: number;
@@ -20,6 +21,7 @@ interface Scanner {
 
 const KEY_INDICATOR = /[ \t]*:(\s|$)/y;
 const AFTER_CLOSING_QUOTE = /[ \t]*([\n#:,\]}]|$)/y;
+/** Helm and Jinja syntax, which the lexer would read as flow maps. */
 const TEMPLATE_START = /\{[{%]/y;
 
 function matchesAt(pattern: RegExp, text: string, offset: number): boolean {
@@ -38,7 +40,7 @@ function skipSource(scanner: Scanner, source: string): void {
 
 function emitToken(
   scanner: Scanner,
-  type: CST.TokenType,
+  type: Token['type'],
   source: string,
   value: string = source,
 ): void {
@@ -49,12 +51,7 @@ function emitToken(
 
 function emitRestOfLine(scanner: Scanner): void {
   const { text, offset } = scanner;
-  const lineEnd = text.indexOf('\n', offset);
-  emitToken(
-    scanner,
-    'scalar',
-    text.slice(offset, lineEnd === -1 ? text.length : lineEnd),
-  );
+  emitToken(scanner, 'scalar', text.slice(offset, getLineEnd(text, offset)));
 }
 
 function emitFlowScalar(
@@ -84,16 +81,17 @@ function scanUntilError(scanner: Scanner): void {
   let isBlockScalar = false;
   let flowDepth = 0;
   for (const source of new Lexer().lex(text.slice(scanner.offset))) {
+    if (isBlockScalar && scanner.offset > scanner.lineStart) {
+      // The rest of the header's line.
+      skipSource(scanner, source);
+      continue;
+    }
     if (!isScalarNext && source === CST.SCALAR) {
       isScalarNext = true;
       continue;
     }
     const type = isScalarNext ? 'scalar' : CST.tokenType(source);
     isScalarNext = false;
-    if (isBlockScalar && type !== 'scalar') {
-      skipSource(scanner, source);
-      continue;
-    }
     switch (type) {
       case 'scalar':
         if (isBlockScalar) {
@@ -165,7 +163,8 @@ function scanUntilError(scanner: Scanner): void {
 
 /**
  * Calls `onToken` for each token of `text` that carries structure or a value.
- * After an error, it emits `flow-error-end` and restarts the lexer in block context.
+ * A `lexer-end` token follows the last one, and each error after which the lexer
+ * restarts outside any flow collection.
  */
 export function scanTokens(
   text: string,
@@ -174,6 +173,6 @@ export function scanTokens(
   const scanner: Scanner = { text, offset: 0, line: 1, lineStart: 0, onToken };
   while (scanner.offset < text.length) {
     scanUntilError(scanner);
-    emitToken(scanner, 'flow-error-end', '');
+    emitToken(scanner, 'lexer-end', '');
   }
 }

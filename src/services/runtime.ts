@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { parseAdPacing, type AdPacing } from '../ads/adPacing';
 import { createAdController } from '../ads/createAdController';
@@ -33,6 +33,7 @@ export interface Runtime extends EditorContext {
   adPacing: PersistedStore<AdPacing>;
   /** True once the stored values have been read. */
   isStarted: StoreApi<boolean>;
+  isMotionReduced: StoreApi<boolean>;
 }
 
 /** Sends a scrubbed report of `error`. It never rejects. */
@@ -82,6 +83,7 @@ function createRuntime(services: Services): Runtime {
     leaving: createExclusiveOperation(),
     validating: createExclusiveOperation(),
     isStarted: createStore(() => false),
+    isMotionReduced: createStore(() => false),
   };
 }
 
@@ -93,6 +95,11 @@ async function startRuntime(runtime: Runtime): Promise<void> {
     if (theme === previous.theme) return;
     Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
   });
+
+  const setIsMotionReduced = (isEnabled: boolean) =>
+    runtime.isMotionReduced.setState(isEnabled);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
+  void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
 
   await Promise.all([
     settings.loadValue(),

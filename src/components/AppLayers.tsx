@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { closeOverlay } from '../dialogs/dialogStore';
+import { reportCrash } from '../services/runtime';
+import {
+  useDialogs,
+  useOfflineNotice,
+  useRuntime,
+} from '../services/RuntimeContext';
+import { useTheme } from '../theme';
+import ConnectivityGate from './ConnectivityGate';
+import CrashBoundary from './CrashBoundary';
+import Layer from './Layer';
+import DialogHost from './overlays/DialogHost';
+import Snackbar from './overlays/Snackbar';
+
+interface AppLayersProps {
+  /** The screens. */
+  children: ReactNode;
+}
+
+/** Stacks the snackbar, the dialogs and the offline gate over the screens. */
+export default function AppLayers({ children }: AppLayersProps): ReactNode {
+  const runtime = useRuntime();
+  const { colors } = useTheme();
+  const hasDialog = useDialogs(state => state.dialogQueue.length > 0);
+  const hasGate = useOfflineNotice() === 'gate';
+  const isAdPresenting = useStore(
+    runtime.ads.store,
+    state => state.status === 'presenting',
+  );
+
+  function handleCrash(error: unknown): void {
+    closeOverlay(runtime.dialogs);
+    void reportCrash(runtime, error);
+  }
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+      <Layer isCovered={hasGate}>
+        <Layer isCovered={hasDialog}>
+          <CrashBoundary onCrash={handleCrash}>{children} </CrashBoundary>
+        </Layer>
+        <Snackbar />
+        <DialogHost />
+      </Layer>
+      {hasGate && <ConnectivityGate />}
+      {/* Blocks touches, so that no edit starts under an ad that is about to appear. */}
+      {isAdPresenting && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -50,7 +50,8 @@ export async function validateDocument(
 export function getUncheckedReason(
   result: ValidationResult | null,
 ): string | null {
-  if (!result) return 'The check stopped before it finished.';
+  if (!result)
+    return 'The check stopped before it finished. You can still edit and save the file.';
   return (
     result.errors.find(({ code }) => code === 'tooComplex')?.message ?? null
   );

@@ -6,12 +6,16 @@ const CHECK_DEBOUNCE_MS = 1000;
 
 /** Runs Check while typing, and keeps the page's markers current. */
 export function watchDiagnostics(context: EditorContext): void {
-  const { page, session, settings } = context;
+  const { dialogs, page, session, settings } = context;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function validateIfEnabled(): void {
+    // The open sheet needs a new result if a late keystroke or a reload changed the text.
+    const isEnabled =
+      settings.getState().checkWhileTyping ||
+      dialogs.getState().overlay === 'validation';
     if (
-      settings.getState().checkWhileTyping &&
+      isEnabled &&
       page.store.getState().status === 'ready' &&
       !session.getState().hasValidationFailed
     ) {

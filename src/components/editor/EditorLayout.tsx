@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../services/RuntimeContext';
+import { spacing, useTheme } from '../../theme';
+import { useBottomInset } from '../hooks/useBottomInset';
+import CaretBar from './CaretBar';
+import EditorHeader from './EditorHeader';
+import EditorSurface from './EditorSurface';
+import EditorToolbar from './EditorToolbar';
+import KeyRow from './keyRow/KeyRow';
+import OfflineBanner from './OfflineBanner';
+import SearchPanel from './SearchPanel';
+
+/** From this width, the header and the toolbar share a row. */
+const MIN_WIDE_WIDTH = 600;
+// Below these heights, which a keyboard causes, bars are hidden to leave room for the text.
+const MIN_HEIGHT_FOR_STATUS_BARS = 320;
+const MIN_HEIGHT_FOR_BARS_WITH_SEARCH = 500;
+
+interface EditorLayoutProps {
+  onBack: () => void;
+}
+
+export default function EditorLayout({ onBack }: EditorLayoutProps): ReactNode {
+  const { colors } = useTheme();
+  const { top, left, right } = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  const isSearchOpen = useStore(useRuntime().search, search => search.isOpen);
+  const windowSize = useWindowDimensions();
+  const [size, setSize] = useState({
+    width: windowSize.width,
+    height: windowSize.height,
+  });
+  const isWide = size.width >= MIN_WIDE_WIDTH;
+  const hasTopBars =
+    !isSearchOpen || size.height >= MIN_HEIGHT_FOR_BARS_WITH_SEARCH;
+  const hasStatusBars = hasTopBars && size.height >= MIN_HEIGHT_FOR_STATUS_BARS;
+
+  return (
+    // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.fill,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <View
+        style={styles.fill}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      >
+        {hasStatusBars && <OfflineBanner />}
+        {hasTopBars && (
+          <View style={[styles.topBars, isWide && styles.wideTopBars]}>
+            <EditorHeader onBack={onBack} style={isWide && styles.fill} />
+            <EditorToolbar />
+          </View>
+        )}
+        <SearchPanel isWide={isWide} />
+        <EditorSurface />
+        <View
+          style={{ paddingBottom: bottom, backgroundColor: colors.surface }}
+        >
+          {hasStatusBars && <CaretBar isWide={isWide} />}
+          <KeyRow />
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  topBars: { marginBottom: spacing.xs },
+  wideTopBars: { flexDirection: 'row' },
+});

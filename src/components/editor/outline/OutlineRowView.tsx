@@ -1,0 +1,125 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { OutlineRow } from '../../../outline/types';
+import { formatKeyPath } from '../../../text/formatKeyPath';
+import {
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  useStyles,
+  type Palette,
+} from '../../../theme';
+import AppText from '../../AppText';
+import Icon from '../../Icon';
+import Touchable from '../../Touchable';
+
+const INDENT_WIDTH = spacing.lg;
+const MAX_INDENTED_DEPTH = 8;
+const MAX_PATH_LENGTH = 48;
+
+interface OutlineRowViewProps {
+  row: OutlineRow;
+  /** A match has its path below it, and no toggle. */
+  isMatch: boolean;
+  onSelect: () => void;
+  onToggle: () => void;
+}
+
+/** Keeps the first segment, which tells the documents of a file apart. */
+function formatMatchPath([root, ...segments]: string[]): string {
+  return formatKeyPath(
+    [root, formatKeyPath(segments, MAX_PATH_LENGTH - root.length)].filter(
+      Boolean,
+    ),
+    Infinity,
+  );
+}
+
+export default function OutlineRowView({
+  row,
+  isMatch,
+  onSelect,
+  onToggle,
+}: OutlineRowViewProps): ReactNode {
+  const styles = useStyles(buildStyles);
+  const { label, detail, path, line, isExpanded } = row;
+  const indent = isMatch
+    ? spacing.md
+    : Math.min(row.depth, MAX_INDENTED_DEPTH) * INDENT_WIDTH + spacing.xxl;
+  const isDocument = row.kind === 'document';
+  return (
+    <View style={[styles.row, row.isCurrent && styles.current]}>
+      <Touchable
+        aria-label={[label, detail, ...path, `line ${line}`]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={onSelect}
+        style={[styles.target, { paddingLeft: indent }]}
+      >
+        <View style={styles.line}>
+          <AppText
+            variant={isDocument ? 'smallLabel' : 'code'}
+            color={isDocument ? 'onSurfaceVariant' : 'onSurface'}
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            style={styles.detail}
+          >
+            {isExpanded || isDocument ? '' : detail}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {line}
+          </AppText>
+        </View>
+        {path.length > 0 && (
+          <AppText
+            variant="caption"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
+            {formatMatchPath(path)}
+          </AppText>
+        )}
+      </Touchable>
+      {!isMatch && row.isExpandable && (
+        <Touchable
+          aria-label={`${isExpanded ? 'Collapse' : 'Expand'} ${label}`}
+          aria-expanded={isExpanded}
+          onPress={onToggle}
+          style={[styles.toggle, { width: indent + spacing.lg }]}
+        >
+          <Icon
+            name={isExpanded ? 'chevron-down' : 'chevron-right'}
+            color="onSurfaceVariant"
+            size={20}
+          />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const buildStyles = (colors: Palette) =>
+  StyleSheet.create({
+    row: { flex: 1, borderRadius: radius.field, overflow: 'hidden' },
+    current: { backgroundColor: colors.primaryContainer },
+    target: { flex: 1, justifyContent: 'center', paddingRight: spacing.md },
+    line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+    label: { flexShrink: 1 },
+    detail: { flex: 1 },
+    toggle: {
+      position: 'absolute',
+      height: '100%',
+      minWidth: MIN_TOUCH_SIZE,
+      alignItems: 'flex-end',
+      justifyContent: 'center',
+      paddingRight: spacing.xl,
+    },
+  });

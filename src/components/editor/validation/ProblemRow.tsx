@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Problem } from '../../../editor/diagnostics/diagnosticActions';
+import {
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  TONE_COLORS,
+  useTheme,
+} from '../../../theme';
+import AppText from '../../AppText';
+import Icon, { type GlyphName } from '../../Icon';
+import Touchable from '../../Touchable';
+
+const SEVERITY_ICONS: Record<Problem['severity'], GlyphName> = {
+  error: 'circle-alert',
+  warning: 'triangle-alert',
+};
+
+interface ProblemRowProps {
+  problem: Problem;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+export default function ProblemRow({
+  problem,
+  isExpanded,
+  onPress,
+}: ProblemRowProps): ReactNode {
+  const { colors } = useTheme();
+  const { severity, title, line, col } = problem;
+  return (
+    <Touchable
+      aria-label={`${title}, ${severity} at line ${line}, column ${col}`}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={[
+        styles.row,
+        isExpanded && {
+          backgroundColor: colors[TONE_COLORS[severity].container],
+        },
+      ]}
+    >
+      <Icon name={SEVERITY_ICONS[severity]} color={severity} size={20} />
+      <AppText variant="label" style={styles.title}>
+        {title}
+      </AppText>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {`Ln ${line}, Col ${col}`}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.field,
+  },
+  title: { flex: 1 },
+});

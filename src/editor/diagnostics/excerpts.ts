@@ -1,0 +1,74 @@
+import { diffTexts } from '../../review/diffTexts';
+import { formatHunk, type FormattedLine } from '../../review/formatHunk';
+import { createLineSource } from '../../syntax/createLineSource';
+import { highlightLines } from '../../syntax/highlightLines';
+import type { SyntaxSpan } from '../../syntax/types';
+import type { QuickFix } from '../../validation/types';
+import type { TextPosition } from '../protocol';
+
+const LINE_COUNT_BEFORE = 2;
+const LINE_COUNT_AFTER = 1;
+const MAX_LINE_LENGTH = 120;
+/** How much of a cut line precedes the position. */
+const CONTEXT_LENGTH = 16;
+const MAX_PREVIEW_LINE_COUNT = 6;
+
+export interface ExcerptLine {
+  lineNumber: number;
+  text: string;
+  spans: SyntaxSpan[];
+}
+
+function getStartOffset(lines: string[], col: number): number {
+  if (col > MAX_LINE_LENGTH) return col - 1 - CONTEXT_LENGTH;
+  const indentLengths = lines
+    .map(line => line.search(/[^ ]/))
+    .filter(length => length >= 0);
+  return Math.min(col - 1, ...indentLengths);
+}
+
+/** Returns the lines around `position` in `lfText`, without their common indentation. */
+export function getExcerpt(
+  lfText: string,
+  { line, col }: TextPosition,
+): ExcerptLine[] {
+  const leadingLines = lfText.split('\n', line + LINE_COUNT_AFTER);
+  const firstLine = Math.max(1, line - LINE_COUNT_BEFORE);
+  const lines = leadingLines.slice(firstLine - 1);
+  const spansByLine = highlightLines(
+    createLineSource(leadingLines),
+    firstLine,
+    leadingLines.length,
+  );
+  const start = getStartOffset(lines, col);
+  const end = start + MAX_LINE_LENGTH;
+
+  return lines.map((text, index) => ({
+    lineNumber: firstLine + index,
+    text: text
+      .slice(start, end)
+      .replaceAll('\t', '→')
+      .replaceAll('\u00A0', '⍽'),
+    spans: spansByLine[index]
+      .filter(span => span.end > start && span.start < end)
+      .map(span => ({
+        ...span,
+        start: Math.max(0, span.start - start),
+        end: span.end - start,
+      })),
+  }));
+}
+
+/** Returns the first lines that `fix` changes in `lfText`, before and after. */
+export function getFixPreview(
+  lfText: string,
+  { start, end, insertedText }: QuickFix,
+): FormattedLine[] {
+  return diffTexts(
+    lfText,
+    lfText.slice(0, start) + insertedText + lfText.slice(end),
+  )
+    .slice(0, MAX_PREVIEW_LINE_COUNT)
+    .flatMap(hunk => formatHunk(hunk, MAX_PREVIEW_LINE_COUNT).lines)
+    .slice(0, MAX_PREVIEW_LINE_COUNT);
+}

@@ -2,7 +2,7 @@
 // With a cached summary of each node, a scan over any number of lines is logarithmic.
 
 import type { Text } from '@codemirror/state';
-import { summarizeLine } from '../src/syntax/lineLevels';
+import { summarizeLines } from '../src/syntax/lineLevels';
 import type { Direction, LineRun, LineSource } from '../src/syntax/types';
 
 const summaries = new WeakMap<Text, LineRun>();
@@ -18,16 +18,25 @@ function joinRuns(first: LineRun, second: LineRun): LineRun {
   };
 }
 
-function summarizeNode(node: Text): LineRun {
+/** Returns undefined, without reading further, at the first leaf with a level below `minLevel`. */
+function summarizeNode(
+  node: Text,
+  direction: Direction,
+  minLevel: number,
+): LineRun | undefined {
   let summary = summaries.get(node);
-  if (!summary) {
-    const runs = node.children
-      ? node.children.map(summarizeNode)
-      : node.toJSON().map(summarizeLine);
-    summary = runs.reduce(joinRuns);
-    summaries.set(node, summary);
+  if (!summary && node.children) {
+    const children =
+      direction === 1 ? node.children : [...node.children].reverse();
+    for (const child of children) {
+      const run = summarizeNode(child, direction, minLevel);
+      if (!run) return undefined;
+      summary = summary ? joinRuns(summary, run) : run;
+    }
   }
-  return summary;
+  summary ??= summarizeLines(node.toJSON());
+  summaries.set(node, summary);
+  return summary.minLevel >= minLevel ? summary : undefined;
 }
 
 /** Implements `LineSource.findRun`, with `lineNumber` relative to `node`. */
@@ -38,8 +47,8 @@ function findRun(
   minLevel: number,
 ): LineRun | undefined {
   if (lineNumber === (direction === 1 ? 1 : node.lines)) {
-    const summary = summarizeNode(node);
-    if (summary.minLevel >= minLevel) return summary;
+    const summary = summarizeNode(node, direction, minLevel);
+    if (summary) return summary;
   }
   let childLine = lineNumber;
   for (const child of node.children ?? []) {

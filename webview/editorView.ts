@@ -4,7 +4,7 @@ import { diagnosticMarkers } from './extensions/diagnosticMarkers';
 import { foldingGutters } from './extensions/folding';
 import { indentation } from './extensions/indentation';
 import { invisibleCharacters } from './extensions/invisibleCharacters';
-import { revealCaretOnResize } from './extensions/scrolling';
+import { revealCaretOnResize, scrollToSelection } from './extensions/scrolling';
 import { searchHighlights } from './extensions/searchHighlights';
 
 const IS_ANDROID = navigator.userAgent.includes('Android');
@@ -23,11 +23,21 @@ export const baseExtensions: Extension = [
   revealCaretOnResize,
 ];
 
-export function createEditorView(state: EditorState): EditorView {
+/** Shows `state` in `view`, or in a new view if there is none, with its selection visible. */
+export function showState(
+  view: EditorView | null,
+  state: EditorState,
+): EditorView {
+  const scrollTo = scrollToSelection(view, state.selection.main);
+  if (view) {
+    view.setState(state);
+    view.dispatch({ effects: scrollTo });
+    return view;
+  }
   // With EditContext, Android omits Select all from its menu and SwiftKey can crash.
   // The flag is absent from CodeMirror's types.
   Object.assign(EditorView, { EDIT_CONTEXT: false });
-  return new EditorView({ state, parent: document.body });
+  return new EditorView({ state, scrollTo, parent: document.body });
 }
 
 /** An Android keyboard duplicates the word that it composes if a script edits the text. */

@@ -6,12 +6,12 @@ import type {
 } from '../src/editor/protocol';
 import { editorCommands, insertText } from './commands';
 import { createDocumentSync, type PostMessage } from './documentSync';
-import { baseExtensions, createEditorView, endComposition } from './editorView';
+import { baseExtensions, endComposition, showState } from './editorView';
 import { setMarkers } from './extensions/diagnosticMarkers';
 import { createHostReporter, reportCaret } from './extensions/hostReporter';
 import { createKeyBindings } from './extensions/keyBindings';
 import { configureOptions, reconfigureOptions } from './extensions/options';
-import { revealSelection } from './extensions/scrolling';
+import { scrollToSelection } from './extensions/scrolling';
 import { setSearch } from './extensions/searchHighlights';
 import { getOffset } from './positions';
 import type { WorkerClient } from './workerClient';
@@ -27,8 +27,7 @@ const EDITING_MESSAGE_TYPES: HostMessage['type'][] = [
 ];
 
 function showSelection(view: EditorView, selection: TextSelection): void {
-  view.dispatch({ selection });
-  revealSelection(view);
+  view.dispatch({ selection, effects: scrollToSelection(view, selection) });
 }
 
 export function createMessageHandler(
@@ -48,9 +47,7 @@ export function createMessageHandler(
       configureOptions(message.options),
       extensions,
     ]);
-    if (currentView) currentView.setState(state);
-    else currentView = createEditorView(state);
-    revealSelection(currentView);
+    currentView = showState(currentView, state);
     postMessage({ type: 'documentLoaded' });
     reportCaret(state, sync, postMessage);
   }
@@ -82,7 +79,9 @@ export function createMessageHandler(
         const transaction = sync.applyEdit(view.state, message);
         if (transaction) {
           view.dispatch(transaction);
-          revealSelection(view);
+          view.dispatch({
+            effects: scrollToSelection(view, view.state.selection.main),
+          });
         }
         break;
       }

@@ -9,7 +9,8 @@ import type { LineSource } from './types';
 
 const DEFAULT_INDENT_WIDTH = 2;
 const MAX_INDENT_WIDTH = 8;
-const SAMPLE_LINE_COUNT = 1000;
+const SAMPLE_LINE_COUNT = 500;
+const CONCLUSIVE_STEP_COUNT = 20;
 const KEY_WITHOUT_VALUE = /:( +#| *$)/;
 
 /** Returns the most frequent step from a `key:` line to its first child. */
@@ -27,6 +28,7 @@ export function detectIndentWidth(source: LineSource): number {
       KEY_WITHOUT_VALUE.test(previousLine)
     ) {
       stepCounts[step]++;
+      if (stepCounts[step] === CONCLUSIVE_STEP_COUNT) return step;
     }
     previousLine = line;
   }

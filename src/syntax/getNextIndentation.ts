@@ -17,9 +17,9 @@ function listTokenTypes(
   column: number,
 ): Token['type'][] {
   if (column > MAX_LEXED_LINE_LENGTH) return [];
-  const lines = listContextLines(source, lineNumber, lineNumber - 1).map(
-    number => readLineStart(source, number),
-  );
+  const lines = listContextLines(source, lineNumber, lineNumber)
+    .filter(number => number < lineNumber)
+    .map(number => readLineStart(source, number));
   return lexLines([...lines, source.getLine(lineNumber).slice(0, column)])
     .filter(token => token.lineIndex === lines.length)
     .map(token => token.type)

@@ -3,9 +3,6 @@ import { listContextLines, readLineStart } from './contextLines';
 import { isQuotedScalar, lexLines, type Token } from './lexLines';
 import type { LineSource, SyntaxSpan } from './types';
 
-/** The number of lines after the range in which a quoted scalar may close. */
-const LOOKAHEAD_LINE_COUNT = 60;
-
 // The plain scalars that the YAML 1.2 core schema does not read as strings.
 const KEYWORD = /^(true|True|TRUE|false|False|FALSE|null|Null|NULL|~)$/;
 const NUMBER =
@@ -46,14 +43,9 @@ export function highlightLines(
   firstLine: number,
   lastLine: number,
 ): SyntaxSpan[][] {
-  const lineNumbers = listContextLines(
-    source,
-    firstLine,
-    lastLine + LOOKAHEAD_LINE_COUNT,
-  );
+  const lineNumbers = listContextLines(source, firstLine, lastLine);
   const lines = lineNumbers.map(number => readLineStart(source, number));
-  const endIndex = lineNumbers.indexOf(lastLine) + 1;
-  const tokens = lexLines(lines, endIndex);
+  const tokens = lexLines(lines);
   const spans = lines.map((): SyntaxSpan[] => []);
   tokens.forEach((token, tokenIndex) => {
     const color = getTokenColor(token, tokens[tokenIndex + 1]);
@@ -65,5 +57,8 @@ export function highlightLines(
       if (start < end) spans[lineIndex].push({ start, end, color });
     });
   });
-  return spans.slice(lineNumbers.indexOf(firstLine), endIndex);
+  return spans.slice(
+    lineNumbers.indexOf(firstLine),
+    lineNumbers.indexOf(lastLine) + 1,
+  );
 }

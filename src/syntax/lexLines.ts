@@ -18,7 +18,7 @@ export function isQuotedScalar({ type }: Token): boolean {
   return type === 'single-quoted-scalar' || type === 'double-quoted-scalar';
 }
 
-function readTokens(lines: string[], lineCount: number): Token[] {
+function readTokens(lines: string[]): Token[] {
   const tokens: Token[] = [];
   let lineIndex = 0;
   let column = 0;
@@ -37,11 +37,10 @@ function readTokens(lines: string[], lineCount: number): Token[] {
       tokens.push({ type, text, lineIndex, column });
     }
     column += text.length;
-    while (lineIndex < lineCount && column > lines[lineIndex].length) {
+    while (column > lines[lineIndex].length) {
       column -= lines[lineIndex].length + 1;
       lineIndex++;
     }
-    if (lineIndex === lineCount) break;
   }
   return tokens;
 }
@@ -59,21 +58,18 @@ function isUnclosedQuote(token: Token, lines: string[]): boolean {
 }
 
 /**
- * Returns the `yaml` lexer's tokens that start in the first `lineCount` of `lines`,
- * without spaces and line breaks. An unclosed quote is closed after the end of its line.
+ * Returns the `yaml` lexer's tokens for `lines`, without spaces and line breaks.
+ * An unclosed quote is closed after the end of its line.
  */
-export function lexLines(
-  lines: string[],
-  lineCount: number = lines.length,
-): Token[] {
+export function lexLines(lines: string[]): Token[] {
   const repairedLines = [...lines];
-  let tokens = readTokens(repairedLines, lineCount);
+  let tokens = readTokens(repairedLines);
   for (let repairCount = 0; repairCount < MAX_QUOTE_REPAIRS; repairCount++) {
     const quote = tokens.find(token => isUnclosedQuote(token, repairedLines));
     if (!quote) break;
     // The space prevents an escape sequence with the last character of the line.
     repairedLines[quote.lineIndex] += ` ${quote.text[0]}`;
-    tokens = readTokens(repairedLines, lineCount);
+    tokens = readTokens(repairedLines);
   }
   return tokens;
 }

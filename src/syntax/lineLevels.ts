@@ -8,7 +8,6 @@ const DOCUMENT_MARKER_LEVEL = -1;
 
 const BLANK_OR_COMMENT = /^[ \t]*(#|$)/;
 const DOCUMENT_MARKER = /^(---|\.\.\.)([ \t]|$)/;
-const DEPENDENT_LINE = /^ *([-:]([ \t]|$)|[\]}])/;
 
 export interface BlockBoundary {
   /** 0 or `lineCount + 1` if the block reaches the start or the end of the text. */
@@ -19,12 +18,18 @@ export interface BlockBoundary {
 
 /** Returns the number of leading spaces. */
 export function getIndentation(line: string): number {
-  return line.search(/[^ ]|$/);
+  let indentation = 0;
+  while (line.charAt(indentation) === ' ') indentation++;
+  return indentation;
 }
 
 /** Returns the 0-based column after the indentation and any sequence item indicators. */
 export function getContentColumn(line: string): number {
   return line.search(/[^- ]|-[^ ]|$/);
+}
+
+function isSeparator(character: string): boolean {
+  return character === ' ' || character === '' || character === '\t';
 }
 
 /**
@@ -33,17 +38,37 @@ export function getContentColumn(line: string): number {
  * because those may have the same indentation as their parent.
  */
 export function getLineLevel(line: string): number {
-  if (BLANK_OR_COMMENT.test(line)) return BLANK_LEVEL;
-  if (DOCUMENT_MARKER.test(line)) return DOCUMENT_MARKER_LEVEL;
-  return getLevel(getIndentation(line), DEPENDENT_LINE.test(line));
+  // One regular expression for each case makes the first scan of a 2 MB file three times slower.
+  const column = getIndentation(line);
+  switch (line.charAt(column)) {
+    case '':
+    case '#':
+      return BLANK_LEVEL;
+    case '\t':
+      return BLANK_OR_COMMENT.test(line)
+        ? BLANK_LEVEL
+        : getLevel(column, false);
+    case ']':
+    case '}':
+      return getLevel(column, true);
+    case '-':
+    case ':':
+      if (isSeparator(line.charAt(column + 1))) return getLevel(column, true);
+  }
+  return column === 0 && DOCUMENT_MARKER.test(line)
+    ? DOCUMENT_MARKER_LEVEL
+    : getLevel(column, false);
 }
 
 export function getLevel(column: number, isDependent: boolean): number {
   return 2 * column + (isDependent ? 1 : 0);
 }
 
-export function summarizeLine(line: string): LineRun {
-  return { lineCount: 1, minLevel: getLineLevel(line), minLevelCount: 1 };
+export function summarizeLines(lines: string[]): LineRun {
+  const levels = lines.map(getLineLevel);
+  const minLevel = Math.min(...levels);
+  const minLevelCount = levels.filter(level => level === minLevel).length;
+  return { lineCount: lines.length, minLevel, minLevelCount };
 }
 
 /** Finds the nearest line after `startLine`, in `direction`, whose level is below `level`. */
@@ -56,12 +81,11 @@ export function findBlockBoundary(
   let lineNumber = startLine + direction;
   let siblingCount = 0;
   while (lineNumber >= 1 && lineNumber <= source.lineCount) {
-    const run =
-      source.findRun?.(lineNumber, direction, level) ??
-      summarizeLine(source.getLine(lineNumber));
-    if (run.minLevel < level) break;
-    if (run.minLevel === level) siblingCount += run.minLevelCount;
-    lineNumber += direction * run.lineCount;
+    const run = source.findRun?.(lineNumber, direction, level);
+    const minLevel = run?.minLevel ?? getLineLevel(source.getLine(lineNumber));
+    if (minLevel < level) break;
+    if (minLevel === level) siblingCount += run?.minLevelCount ?? 1;
+    lineNumber += direction * (run?.lineCount ?? 1);
   }
   return { lineNumber, siblingCount };
 }

@@ -1,5 +1,10 @@
-import type { Extension } from '@codemirror/state';
+import {
+  EditorSelection,
+  type Extension,
+  type StateEffect,
+} from '@codemirror/state';
 import { EditorView, ViewPlugin } from '@codemirror/view';
+import type { TextSelection } from '../../src/editor/protocol';
 
 const HORIZONTAL_MARGIN = 32;
 const VERTICAL_MARGIN = 24;
@@ -12,14 +17,14 @@ function isOnScreen(view: EditorView, offset: number): boolean {
   return target.top >= top && target.bottom <= bottom;
 }
 
-/** Scrolls the selection into view, to the centre if it is off screen. */
-export function revealSelection(view: EditorView): void {
-  const { main } = view.state.selection;
-  view.dispatch({
-    effects: EditorView.scrollIntoView(main, {
-      y: isOnScreen(view, main.head) ? 'nearest' : 'center',
-      xMargin: HORIZONTAL_MARGIN,
-    }),
+/** Returns the effect that scrolls to `selection`, and centres it unless `view` shows it already. */
+export function scrollToSelection(
+  view: EditorView | null,
+  { anchor, head }: TextSelection,
+): StateEffect<unknown> {
+  return EditorView.scrollIntoView(EditorSelection.range(anchor, head), {
+    y: view && isOnScreen(view, head) ? 'nearest' : 'center',
+    xMargin: HORIZONTAL_MARGIN,
   });
 }
 

@@ -1,3 +1,4 @@
+import { formatCount } from '../text/formatCount';
 import type { OutlineTree } from './buildTree';
 import type { OutlineNode } from './readNodes';
 
@@ -35,6 +36,5 @@ export function formatDetail({ nodes }: OutlineTree, id: number): string {
   if (childCount === 0) {
     return formatPreview(value);
   }
-  const noun = nodes[id + 1].kind === 'item' ? 'item' : 'key';
-  return `${childCount} ${noun}${childCount === 1 ? '' : 's'}`;
+  return formatCount(childCount, nodes[id + 1].kind);
 }

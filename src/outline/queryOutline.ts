@@ -42,6 +42,23 @@ function findCurrentId({ nodes }: OutlineTree, caretLine: number): number {
   return currentId;
 }
 
+function findExpandedIds(
+  tree: OutlineTree,
+  currentId: number,
+  toggledIds: number[],
+): Set<number> {
+  const isDocument = tree.nodes[currentId].kind === 'document';
+  const expandedIds = new Set(
+    isDocument ? [currentId] : listAncestorIds(tree, currentId),
+  );
+  for (const id of new Set(toggledIds)) {
+    if (!expandedIds.delete(id)) {
+      expandedIds.add(id);
+    }
+  }
+  return expandedIds;
+}
+
 function listVisibleIds(tree: OutlineTree, expandedIds: Set<number>): number[] {
   const visibleIds: number[] = [];
   let maxVisibleLevel = 0;
@@ -94,30 +111,23 @@ function selectWindow(
 
 function queryTree(tree: OutlineTree, query: OutlineQuery): OutlineResult {
   const currentId = findCurrentId(tree, query.caretLine);
-  const expandedIds = new Set(listAncestorIds(tree, currentId));
-  for (const id of new Set(query.toggledIds)) {
-    if (!expandedIds.delete(id)) {
-      expandedIds.add(id);
-    }
-  }
+  const expandedIds = findExpandedIds(tree, currentId, query.toggledIds);
   const visibleIds = listVisibleIds(tree, expandedIds);
-  const currentIndex = visibleIds.indexOf(currentId);
-  return selectWindow(
-    visibleIds,
-    currentIndex === -1 ? null : currentIndex,
-    query,
-    id => {
-      const node = tree.nodes[id];
-      const isExpandable = node.childCount > 0 && !isOnlyDocument(tree, node);
-      return {
-        ...createFlatRow(tree, id),
-        depth: Math.max(node.level - 1, 0),
-        isExpandable,
-        isExpanded: isExpandable && expandedIds.has(id),
-        isCurrent: id === currentId,
-      };
-    },
-  );
+  const isCurrentShown =
+    visibleIds.includes(currentId) &&
+    !isOnlyDocument(tree, tree.nodes[currentId]);
+  const currentIndex = isCurrentShown ? visibleIds.indexOf(currentId) : null;
+  return selectWindow(visibleIds, currentIndex, query, id => {
+    const node = tree.nodes[id];
+    const isExpandable = node.childCount > 0 && !isOnlyDocument(tree, node);
+    return {
+      ...createFlatRow(tree, id),
+      depth: Math.max(node.level - 1, 0),
+      isExpandable,
+      isExpanded: isExpandable && expandedIds.has(id),
+      isCurrent: isCurrentShown && id === currentId,
+    };
+  });
 }
 
 function queryMatches(cache: OutlineCache, query: OutlineQuery): OutlineResult {

@@ -28,12 +28,17 @@ export function findChangedRanges(
   let savedIndex = 0;
   let index = 0;
 
+  function isFull({ savedStart, savedEnd, start, end }: LineRange): boolean {
+    // A last line may have no terminator. Reverted on its own, it would join the lines added after it.
+    const hasLastLine = savedEnd === savedLines.length || end === lines.length;
+    return (
+      !hasLastLine &&
+      Math.min(savedEnd - savedStart, end - start) >= MAX_PAIRED_LINE_COUNT
+    );
+  }
+
   function consumeChange(removedCount: number, addedCount: number): void {
-    if (
-      !openRange ||
-      Math.min(savedIndex - openRange.savedStart, index - openRange.start) >=
-        MAX_PAIRED_LINE_COUNT
-    ) {
+    if (!openRange || isFull(openRange)) {
       openRange = {
         savedStart: savedIndex,
         savedEnd: savedIndex,

@@ -4,10 +4,11 @@ export const MAX_LINE_LENGTH = 120;
 /** How much of a cut line precedes its first difference. */
 const CONTEXT_LENGTH = 16;
 
+/** JetBrains Mono has these glyphs, and lacks the open boxes U+237D and U+2423. */
 const MARKS: Partial<Record<string, string>> = {
   ' ': '·',
   '\t': '→',
-  '\u00a0': '⍽',
+  '\u00a0': '°',
 };
 const TERMINATOR_NAMES: Record<string, string> = {
   '\n': 'LF',
@@ -32,6 +33,11 @@ function getMark(character: string): string {
   return MARKS[character] ?? `<U+${code.padStart(4, '0')}>`;
 }
 
+/** Replaces tabs, non-ASCII spaces and control characters with visible marks. */
+function markSpecialCharacters(text: string): string {
+  return text.replace(ALWAYS_MARKED, getMark);
+}
+
 function markCharacters(run: string): string {
   return run.split('').map(getMark).join('');
 }
@@ -46,9 +52,9 @@ function findExcerptStart(content: string, otherContent: string): number {
     return 0;
   }
   const firstDifference = measureCommonPrefix(content, otherContent);
-  return alignToCodePoint(
-    content,
-    Math.max(firstDifference - CONTEXT_LENGTH, 0),
+  return Math.max(
+    alignToCodePoint(content, firstDifference - CONTEXT_LENGTH),
+    0,
   );
 }
 
@@ -103,7 +109,7 @@ function formatContent(
     end < content.length
       ? `${excerpt}…`
       : excerpt.replace(/\s+$/, markCharacters);
-  return (start > 0 ? '…' : '') + text.replace(ALWAYS_MARKED, getMark);
+  return (start > 0 ? '…' : '') + markSpecialCharacters(text);
 }
 
 function formatTerminator(

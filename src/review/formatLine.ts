@@ -34,7 +34,7 @@ function getMark(character: string): string {
 }
 
 /** Replaces tabs, non-ASCII spaces and control characters with visible marks. */
-function markSpecialCharacters(text: string): string {
+export function markSpecialCharacters(text: string): string {
   return text.replace(ALWAYS_MARKED, getMark);
 }
 

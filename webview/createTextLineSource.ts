@@ -5,6 +5,9 @@ import type { Text } from '@codemirror/state';
 import { summarizeLines } from '../src/syntax/lineLevels';
 import type { Direction, LineRun, LineSource } from '../src/syntax/types';
 
+const INDEXING_DELAY_MS = 100;
+const INDEXING_INTERVAL_MS = 4;
+
 const summaries = new WeakMap<Text, LineRun>();
 
 function joinRuns(first: LineRun, second: LineRun): LineRun {
@@ -58,6 +61,16 @@ function findRun(
     childLine -= child.lines;
   }
   return undefined;
+}
+
+/** Fills the cache in short tasks after the first paint, so that the first long scan is fast too. */
+export function scheduleIndexing(text: Text): void {
+  text.children?.forEach((child, index) => {
+    setTimeout(
+      () => summarizeNode(child, 1, -Infinity),
+      INDEXING_DELAY_MS + index * INDEXING_INTERVAL_MS,
+    );
+  });
 }
 
 export function createTextLineSource(text: Text): LineSource {

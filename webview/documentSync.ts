@@ -45,6 +45,11 @@ export function getTextSelection(state: EditorState): TextSelection {
   return { anchor, head };
 }
 
+// The host sends only LF, and this split is faster than CodeMirror's regular expression.
+function createText(text: string): Text {
+  return Text.of(text.split('\n'));
+}
+
 function clampSelection(
   { anchor, head }: TextSelection,
   length: number,
@@ -94,7 +99,7 @@ export function createDocumentSync(postMessage: PostMessage): DocumentSync {
     loadDocument({ epoch, text, selection }, extensions = []) {
       version = { epoch, changeCount: 0 };
       return EditorState.create({
-        doc: Text.of(text.split('\n')),
+        doc: createText(text),
         selection: clampSelection(selection, text.length),
         extensions: [changeFilter, extensions],
       });
@@ -115,7 +120,7 @@ export function createDocumentSync(postMessage: PostMessage): DocumentSync {
       }
       version = { epoch: version.epoch + 1, changeCount: 0 };
       return state.update({
-        changes: { from: start, to: end, insert: insertedText },
+        changes: { from: start, to: end, insert: createText(insertedText) },
         selection: clampSelection(message.selection, length),
         annotations: isHostEdit.of(true),
       });

@@ -35,4 +35,12 @@ window.addEventListener(
   { capture: true },
 );
 
+// Android allows a navigation when React Native is too busy to refuse it in time.
+// Engines without the Navigation API rely on that refusal alone.
+window.navigation?.addEventListener('navigate', event => {
+  if (event.navigationType !== 'reload') event.preventDefault();
+});
+
 postMessage({ type: 'pageReady' });
+// Decoding the font while the host answers avoids a first layout in the fallback font.
+void document.fonts.load('1em "JetBrains Mono"');

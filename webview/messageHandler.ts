@@ -5,8 +5,14 @@ import type {
   TextSelection,
 } from '../src/editor/protocol';
 import { editorCommands, insertText } from './commands';
+import { scheduleIndexing } from './createTextLineSource';
 import { createDocumentSync, type PostMessage } from './documentSync';
-import { baseExtensions, endComposition, showState } from './editorView';
+import {
+  baseExtensions,
+  endComposition,
+  remeasureLines,
+  showState,
+} from './editorView';
 import { setMarkers } from './extensions/diagnosticMarkers';
 import { createHostReporter, reportCaret } from './extensions/hostReporter';
 import { createKeyBindings } from './extensions/keyBindings';
@@ -50,6 +56,7 @@ export function createMessageHandler(
     currentView = showState(currentView, state);
     postMessage({ type: 'documentLoaded' });
     reportCaret(state, sync, postMessage);
+    scheduleIndexing(state.doc);
   }
 
   async function runTask({
@@ -87,6 +94,7 @@ export function createMessageHandler(
       }
       case 'setOptions':
         view.dispatch({ effects: reconfigureOptions(message.options) });
+        remeasureLines(view);
         break;
       case 'selectRange':
         if (sync.isCurrentVersion(message.version)) {

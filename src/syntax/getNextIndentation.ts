@@ -16,11 +16,13 @@ function listTokenTypes(
   lineNumber: number,
   column: number,
 ): Token['type'][] {
-  if (column > MAX_LEXED_LINE_LENGTH) return [];
   const lines = listContextLines(source, lineNumber, lineNumber)
     .filter(number => number < lineNumber)
     .map(number => readLineStart(source, number));
-  return lexLines([...lines, source.getLine(lineNumber).slice(0, column)])
+  return lexLines([
+    ...lines,
+    readLineStart(source, lineNumber).slice(0, column),
+  ])
     .filter(token => token.lineIndex === lines.length)
     .map(token => token.type)
     .filter(type => !IGNORED_TYPES.includes(type));
@@ -42,6 +44,7 @@ export function getNextIndentation(
     firstIndicator === 'map-value-ind'
       ? getContentColumn(textBefore)
       : getIndentation(textBefore);
+  if (column > MAX_LEXED_LINE_LENGTH) return baseColumn;
   const lastType = types[types.length - 1];
   const opensBlock =
     lastType === 'map-value-ind' ||

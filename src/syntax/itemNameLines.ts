@@ -1,3 +1,4 @@
+import { ITEM_LABEL_KEYS } from '../outline/buildTree';
 import { listLineNumbers, readLineStart } from './contextLines';
 import {
   findBlockBoundary,
@@ -14,7 +15,7 @@ const MAX_CONTINUATION_LINE_COUNT = 3;
 
 const ITEM_START = /^ *(-( |$)|\{)/;
 const KEYS_START_ON_NEXT_LINE = /^([&!]\S*( +|$)){0,2}\{? *(#|$)/;
-const NAME_KEY = /^["']?(name|alias|id)["']? *:/;
+const NAME_KEY = new RegExp(`^["']?(${ITEM_LABEL_KEYS.join('|')})["']? *:`);
 
 function readContent(source: LineSource, lineNumber: number): string {
   const line = readLineStart(source, lineNumber);

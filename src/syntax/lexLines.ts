@@ -37,7 +37,7 @@ function readTokens(lines: string[]): Token[] {
       tokens.push({ type, text, lineIndex, column });
     }
     column += text.length;
-    while (column > lines[lineIndex].length) {
+    while (lineIndex < lines.length - 1 && column > lines[lineIndex].length) {
       column -= lines[lineIndex].length + 1;
       lineIndex++;
     }

@@ -38,7 +38,7 @@ function isSeparator(character: string): boolean {
  * because those may have the same indentation as their parent.
  */
 export function getLineLevel(line: string): number {
-  // One regular expression for each case makes the first scan of a 2 MB file three times slower.
+  // This runs once for every line of a file, so the common cases use no regular expression.
   const column = getIndentation(line);
   switch (line.charAt(column)) {
     case '':
@@ -65,9 +65,16 @@ export function getLevel(column: number, isDependent: boolean): number {
 }
 
 export function summarizeLines(lines: string[]): LineRun {
-  const levels = lines.map(getLineLevel);
-  const minLevel = Math.min(...levels);
-  const minLevelCount = levels.filter(level => level === minLevel).length;
+  let minLevel = BLANK_LEVEL;
+  let minLevelCount = 0;
+  for (const line of lines) {
+    const level = getLineLevel(line);
+    if (level < minLevel) {
+      minLevel = level;
+      minLevelCount = 0;
+    }
+    if (level === minLevel) minLevelCount++;
+  }
   return { lineCount: lines.length, minLevel, minLevelCount };
 }
 

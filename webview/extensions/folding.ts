@@ -68,17 +68,19 @@ function toggleFold(view: EditorView, block: BlockInfo): boolean {
   return marker !== null;
 }
 
-// CodeMirror unfolds only for a caret strictly inside a fold. This also covers the end of
-// its last line, and every edit that touches it, so that no hidden text changes unseen.
+// CodeMirror unfolds only for a caret strictly inside a fold. This adds a jump to the end
+// of a fold, and an edit of its header or content, so that no text changes unseen.
 const unfoldTargets = EditorState.transactionExtender.of(transaction => {
   const { startState, changes, selection } = transaction;
+  const isJump = selection && !transaction.isUserEvent('select');
   const effects: StateEffect<unknown>[] = [];
   foldedRanges(startState).between(0, startState.doc.length, (start, end) => {
     const from = changes.mapPos(start, 1);
     const to = changes.mapPos(end, -1);
-    const hidesCaret =
-      selection && selection.main.head > from && selection.main.head <= to;
-    if (hidesCaret || changes.touchesRange(start, end)) {
+    if (
+      (isJump && selection.main.head === to) ||
+      changes.touchesRange(startState.doc.lineAt(start).from, end)
+    ) {
       effects.push(unfoldEffect.of({ from, to }));
     }
   });

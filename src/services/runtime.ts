@@ -87,26 +87,37 @@ function createRuntime(services: Services): Runtime {
   };
 }
 
+/** Makes the keyboard, the navigation bar and the pickers follow the theme setting. */
+function watchTheme({ settings }: Runtime): void {
+  function applyTheme(): void {
+    const { theme } = settings.getState();
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }
+
+  applyTheme();
+  settings.subscribe((state, previous) => {
+    if (state.theme !== previous.theme) applyTheme();
+  });
+}
+
+function watchReduceMotion({ isMotionReduced }: Runtime): void {
+  const storeValue = (isEnabled: boolean) =>
+    isMotionReduced.setState(isEnabled);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', storeValue);
+  void AccessibilityInfo.isReduceMotionEnabled().then(storeValue);
+}
+
 async function startRuntime(runtime: Runtime): Promise<void> {
   const { adPacing, ads, fileStore, recentFiles, services, settings } = runtime;
   services.uncaughtErrors.subscribe(error => reportCrash(runtime, error));
-  // The keyboard, the navigation bar and the pickers follow this override.
-  settings.subscribe(({ theme }, previous) => {
-    if (theme === previous.theme) return;
-    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
-  });
-
-  const setIsMotionReduced = (isEnabled: boolean) =>
-    runtime.isMotionReduced.setState(isEnabled);
-  AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
-  void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
-
   await Promise.all([
     settings.loadValue(),
     recentFiles.loadValue(),
     adPacing.loadValue(),
   ]);
 
+  watchTheme(runtime);
+  watchReduceMotion(runtime);
   watchAppState(runtime);
   watchDiagnostics(runtime);
   watchKeyboard(runtime);

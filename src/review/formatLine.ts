@@ -2,7 +2,7 @@ import { measureCommonPrefix } from './commonAffixes';
 
 export const MAX_LINE_LENGTH = 120;
 /** How much of a cut line precedes its first difference. */
-const CONTEXT_LENGTH = 16;
+export const CONTEXT_LENGTH = 16;
 
 /** JetBrains Mono has these glyphs, and lacks the open boxes U+237D and U+2423. */
 const MARKS: Partial<Record<string, string>> = {

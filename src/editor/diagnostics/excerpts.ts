@@ -1,5 +1,10 @@
 import { diffTexts } from '../../review/diffTexts';
 import { formatHunk, type FormattedLine } from '../../review/formatHunk';
+import {
+  CONTEXT_LENGTH,
+  markSpecialCharacters,
+  MAX_LINE_LENGTH,
+} from '../../review/formatLine';
 import { createLineSource } from '../../syntax/createLineSource';
 import { highlightLines } from '../../syntax/highlightLines';
 import type { SyntaxSpan } from '../../syntax/types';
@@ -8,9 +13,6 @@ import type { TextPosition } from '../protocol';
 
 const LINE_COUNT_BEFORE = 2;
 const LINE_COUNT_AFTER = 1;
-const MAX_LINE_LENGTH = 120;
-/** How much of a cut line precedes the position. */
-const CONTEXT_LENGTH = 16;
 const MAX_PREVIEW_LINE_COUNT = 6;
 
 export interface ExcerptLine {
@@ -43,20 +45,19 @@ export function getExcerpt(
   const start = getStartOffset(lines, col);
   const end = start + MAX_LINE_LENGTH;
 
-  return lines.map((text, index) => ({
-    lineNumber: firstLine + index,
-    text: text
-      .slice(start, end)
-      .replaceAll('\t', '→')
-      .replaceAll('\u00A0', '⍽'),
-    spans: spansByLine[index]
-      .filter(span => span.end > start && span.start < end)
+  return lines.map((text, index) => {
+    // A mark can be longer than its character, which moves the spans after it.
+    const formatPrefix = (offset: number) =>
+      markSpecialCharacters(text.slice(start, Math.min(offset, end)));
+    const spans = spansByLine[index]
       .map(span => ({
         ...span,
-        start: Math.max(0, span.start - start),
-        end: span.end - start,
-      })),
-  }));
+        start: formatPrefix(span.start).length,
+        end: formatPrefix(span.end).length,
+      }))
+      .filter(span => span.start < span.end);
+    return { lineNumber: firstLine + index, text: formatPrefix(end), spans };
+  });
 }
 
 /** Returns the first lines that `fix` changes in `lfText`, before and after. */

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import {
-  hasOpenOverlay,
+  isScreenCovered,
   trackSystemScreen,
   type DialogStore,
 } from '../dialogs/dialogStore';
@@ -55,11 +55,7 @@ export function createAdController({
   }));
 
   function canInterruptUser(): boolean {
-    return (
-      !isEditorBusy() &&
-      !hasOpenOverlay(dialogs.getState()) &&
-      dialogs.getState().systemScreenCount === 0
-    );
+    return !isEditorBusy() && !isScreenCovered(dialogs.getState());
   }
 
   function isAdAllowed(format: AdFormat): boolean {

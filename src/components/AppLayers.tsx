@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { closeOverlay } from '../dialogs/dialogStore';
+import { closeOverlay, hasOpenDialog } from '../dialogs/dialogStore';
 import { reportCrash } from '../services/runtime';
 import {
   useDialogs,
@@ -24,7 +24,7 @@ interface AppLayersProps {
 export default function AppLayers({ children }: AppLayersProps): ReactNode {
   const runtime = useRuntime();
   const { colors } = useTheme();
-  const hasDialog = useDialogs(state => state.dialogQueue.length > 0);
+  const hasDialog = useDialogs(hasOpenDialog);
   const hasGate = useOfflineNotice() === 'gate';
   const isAdPresenting = useStore(
     runtime.ads.store,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import type { ActionVariant } from '../dialogs/dialogStore';
+import { hasOpenDialog, type ActionVariant } from '../dialogs/dialogStore';
+import { useDialogs } from '../services/RuntimeContext';
 import {
   MAX_BAR_FONT_SCALE,
   MIN_TOUCH_SIZE,
@@ -51,7 +52,9 @@ export default function Button({
   ...touchableProps
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
-  const isSlow = useIsSlow(isBusy);
+  // While a dialog is open, the operation waits for the user and makes no progress.
+  const hasDialog = useDialogs(hasOpenDialog);
+  const isSlow = useIsSlow(isBusy && !hasDialog);
   const { container } = VARIANT_COLORS[variant];
   const isSmall = size === 'small';
   return (

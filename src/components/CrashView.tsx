@@ -21,7 +21,7 @@ export default function CrashView({ onRetry }: CrashViewProps): ReactNode {
   const isSaving = useIsPending(runtime.saving);
   const message = dirty
     ? `Your changes to “${displayName}” are not lost. Save them before you continue.`
-    : 'Your files are safe, and nothing is left unsaved.';
+    : 'Your files are safe.\nNothing is left unsaved.';
   return (
     <SafeAreaView style={StyleSheet.absoluteFill}>
       <MessageView

@@ -44,9 +44,17 @@ export function createDialogStore(): DialogStore {
   }));
 }
 
-/** Whether a dialog, sheet or menu of the app is open. */
-export function hasOpenOverlay({ dialogQueue, overlay }: DialogState): boolean {
-  return dialogQueue.length > 0 || overlay !== null;
+export function hasOpenDialog(state: DialogState): boolean {
+  return state.dialogQueue.length > 0;
+}
+
+/** Whether a dialog, sheet, menu or system screen is open. */
+export function isScreenCovered(state: DialogState): boolean {
+  return (
+    hasOpenDialog(state) ||
+    state.overlay !== null ||
+    state.systemScreenCount > 0
+  );
 }
 
 /** Resolves to the label of the chosen action, or to null if the dialog is dismissed. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import {
@@ -45,6 +45,7 @@ function formatCounter({
 function FindRow(): ReactNode {
   const runtime = useRuntime();
   const search = useStore(runtime.search);
+  const [hasPreviousQuery] = useState(search.query !== '');
   const counter = search.isOpen ? formatCounter(search) : null;
   const canMove =
     search.query !== '' &&
@@ -57,7 +58,7 @@ function FindRow(): ReactNode {
         value={search.query}
         suffix={counter}
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={hasPreviousQuery}
         returnKeyType="search"
         submitBehavior="submit"
         onChangeText={query => setSearchPattern(runtime, { query })}

@@ -46,7 +46,7 @@ export default function FontSizeSetting(): ReactNode {
             updateSettings(settings, { fontSize: Math.round(value) })
           }
           minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.outline}
+          maximumTrackTintColor={colors.outlineVariant}
           thumbTintColor={colors.primary}
           tapToSeek
           style={styles.slider}

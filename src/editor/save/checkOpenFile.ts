@@ -1,3 +1,4 @@
+import { hasOpenDialog } from '../../dialogs/dialogStore';
 import type { EditorContext } from '../editorContext';
 import { isPending } from '../exclusiveOperation';
 import { updateSession } from '../session/sessionStore';
@@ -11,7 +12,7 @@ import { requestSave } from './saveDocument';
 
 // Each save makes the same comparison, so nothing is lost by skipping this one.
 function isBusy({ dialogs, saving }: EditorContext): boolean {
-  return isPending(saving) || dialogs.getState().dialogQueue.length > 0;
+  return isPending(saving) || hasOpenDialog(dialogs.getState());
 }
 
 /** Handles the open file having been changed or deleted while the app was in the background. */

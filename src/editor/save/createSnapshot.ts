@@ -41,7 +41,7 @@ async function confirmValidationResult(
     return confirmSaveAnyway(
       context,
       'This file could not be checked',
-      `${uncheckedReason} Your text is unchanged, but it may contain errors.`,
+      `${uncheckedReason} It may contain errors.`,
     );
   }
   const error = result?.errors.at(0);

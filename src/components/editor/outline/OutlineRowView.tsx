@@ -43,10 +43,11 @@ export default function OutlineRowView({
 }: OutlineRowViewProps): ReactNode {
   const styles = useStyles(buildStyles);
   const { label, detail, path, line, isExpanded } = row;
-  const indent = isMatch
+  const isDocument = row.kind === 'document';
+  const isFlush = isMatch || (isDocument && !row.isExpandable);
+  const indent = isFlush
     ? spacing.md
     : Math.min(row.depth, MAX_INDENTED_DEPTH) * INDENT_WIDTH + spacing.xxl;
-  const isDocument = row.kind === 'document';
   return (
     <View style={[styles.row, row.isCurrent && styles.current]}>
       <Touchable

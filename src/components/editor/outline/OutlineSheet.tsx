@@ -35,7 +35,7 @@ export default function OutlineSheet(): ReactNode {
         <MessageView
           icon="search-x"
           tone="neutral"
-          message="No key or value matches. Try fewer words."
+          message={'No key or value matches.\nTry fewer words.'}
         />
       ) : (
         <MessageView

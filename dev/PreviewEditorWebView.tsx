@@ -53,7 +53,6 @@ export default function PreviewEditorWebView({
       title="Editor page"
       sandbox="allow-scripts"
       srcDoc={pageFault ? '' : PAGE_HTML}
-      style={{ flex: 1, minHeight: 0, border: 0 }}
     />
   );
 }

@@ -21,6 +21,19 @@ body,
   overflow: clip;
 }
 
+iframe {
+  flex: 1;
+  min-height: 0;
+  border: 0;
+  /* A frame is transparent only if its scheme equals that of its document's root. */
+  color-scheme: light;
+}
+
+/* The browser turns the screen reader's focus into keyboard focus, which a phone does not draw. */
+[role='menuitem']:first-child {
+  outline: none;
+}
+
 /* In a desktop window, show the app at phone size. */
 @media (pointer: fine) and (min-width: 900px) {
   body {

@@ -1,4 +1,4 @@
-# Economy plugin. This sample has two errors and a warning.
+# Has two errors and a warning
 currency:
   name: Emerald
   symbol: "$"

@@ -4,6 +4,7 @@ module.exports = {
   testTimeout: 60_000,
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.ts'],
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@exodus/bytes|yaml/)',
   ],

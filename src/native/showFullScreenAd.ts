@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import {
   AdEventType,
   type AppOpenAd,
@@ -13,7 +14,20 @@ export function showFullScreenAd(
   return new Promise(resolve => {
     let result: AdResult = 'notShown';
 
+    // On Android the ad is an activity, which the launcher icon or "Open with" destroys.
+    // The app blocks input until this request ends, so it must not depend on `CLOSED` then.
+    const appStateSubscription = AppState.addEventListener('change', state => {
+      if (
+        Platform.OS === 'android' &&
+        state === 'active' &&
+        result === 'shown'
+      ) {
+        finishRequest();
+      }
+    });
+
     function finishRequest(): void {
+      appStateSubscription.remove();
       request.signal.removeEventListener('abort', finishRequest);
       // Also removes the listeners, so an ad that loads later is never shown.
       ad.destroy();

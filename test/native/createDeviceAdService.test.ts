@@ -4,6 +4,7 @@ import {
   appOpenAds,
   config,
   createNativeError,
+  emitAppState,
   interstitialAds,
   setPlatform,
 } from './nativeModules';
@@ -177,6 +178,25 @@ describe('a requested ad', () => {
   test('resolves to shown when it closes', async () => {
     ['loaded', 'opened', 'closed'].forEach(type => emitAdEvent(type));
     await expectFinalResult('shown');
+  });
+
+  test('resolves to shown on Android when the app returns without a closed event', async () => {
+    setPlatform('android');
+    ['loaded', 'opened'].forEach(type => emitAdEvent(type));
+    emitAppState('active');
+    await expectFinalResult('shown');
+  });
+
+  test('stays on screen on iOS when the app returns', () => {
+    ['loaded', 'opened'].forEach(type => emitAdEvent(type));
+    emitAppState('active');
+    expect(interstitialDestroy).not.toHaveBeenCalled();
+  });
+
+  test('keeps loading on Android when the app returns', () => {
+    setPlatform('android');
+    emitAppState('active');
+    expect(interstitialDestroy).not.toHaveBeenCalled();
   });
 
   test('is discarded if the caller does not confirm', async () => {

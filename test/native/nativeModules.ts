@@ -1,7 +1,7 @@
 // Mocks only the native side of each package, so that the tests run its real
 // JavaScript. Import this module before any adapter.
 
-import { NativeModules, Platform } from 'react-native';
+import { AppState, NativeModules, Platform } from 'react-native';
 
 function mockNativeModule(moduleName: string, methodNames: string[] = []) {
   NativeModules[moduleName] = Object.fromEntries(
@@ -91,6 +91,16 @@ export function setPlatform(platform: 'android' | 'ios') {
   Platform.OS = platform;
 }
 
+const appStateListeners = new Set<(state: string) => void>();
+AppState.addEventListener = (_type, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+};
+
+export function emitAppState(state: 'active' | 'background') {
+  appStateListeners.forEach(listener => listener(state));
+}
+
 /** A rejection as React Native passes it to JavaScript. */
 export function createNativeError(code: string, message = code) {
   return Object.assign(new Error(message), { code });
@@ -99,5 +109,6 @@ export function createNativeError(code: string, message = code) {
 afterEach(() => {
   Object.keys(config).forEach(key => delete config[key]);
   fetchMock.mockReset();
+  appStateListeners.clear();
   setPlatform('ios');
 });

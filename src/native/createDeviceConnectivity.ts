@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { Connectivity } from '../connectivity/connectivity';
 
 export function createDeviceConnectivity(): Connectivity {
@@ -7,6 +8,13 @@ export function createDeviceConnectivity(): Connectivity {
   NetInfo.configure({
     reachabilityUrl: 'https://captive.apple.com/hotspot-detect.html',
     reachabilityTest: response => Promise.resolve(response.status === 200),
+  });
+
+  // iOS reports no network change to a suspended app, and suspension fails a pending probe.
+  AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      void NetInfo.refresh();
+    }
   });
 
   return {

@@ -1,4 +1,4 @@
-import { fetchMock, netInfo } from './nativeModules';
+import { emitAppState, fetchMock, netInfo } from './nativeModules';
 import { DeviceEventEmitter } from 'react-native';
 import { createDeviceConnectivity } from '../../src/native/createDeviceConnectivity';
 
@@ -47,6 +47,14 @@ test('fetch bypasses the cached state', async () => {
   const { connectivity } = await startConnectivity(ANDROID_OFFLINE);
   netInfo.getCurrentState.mockResolvedValue(ANDROID_ONLINE);
   expect(await connectivity.fetch()).toEqual(ANDROID_ONLINE);
+});
+
+test('a return to the foreground reports a change that sent no event', async () => {
+  const { listener } = await startConnectivity(ANDROID_OFFLINE);
+  netInfo.getCurrentState.mockResolvedValue(ANDROID_ONLINE);
+  emitAppState('active');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(listener).toHaveBeenLastCalledWith(ANDROID_ONLINE);
 });
 
 test('Android sends no probe', async () => {

@@ -2,25 +2,51 @@ import type { UncaughtErrors } from '../crash/crashReporter';
 
 const LISTENER_TIMEOUT_MS = 2000;
 
+type ErrorListener = (error: unknown) => Promise<void>;
+
+// React Native's TypeScript types omit this method; see its flow/HermesInternalType.js.
+declare const HermesInternal: {
+  enablePromiseRejectionTracker?: (options: {
+    allRejections: boolean;
+    onUnhandled: (id: number, error: unknown) => void;
+  }) => void;
+};
+
+function subscribeToExceptions(listener: ErrorListener): void {
+  const platformHandler = ErrorUtils.getGlobalHandler();
+
+  // `platformHandler` ends the process on a fatal error, so it runs last.
+  ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
+    let timer: ReturnType<typeof setTimeout>;
+
+    function forwardError(): void {
+      clearTimeout(timer);
+      platformHandler(error, isFatal);
+    }
+
+    new Promise<void>((resolve, reject) => {
+      timer = setTimeout(resolve, LISTENER_TIMEOUT_MS);
+      listener(error).then(resolve, reject);
+    }).then(forwardError, forwardError);
+  });
+}
+
+function subscribeToRejections(listener: ErrorListener): void {
+  HermesInternal.enablePromiseRejectionTracker?.({
+    allRejections: true,
+    // An unhandled rejection of `listener` would call it again, without end.
+    onUnhandled: (_id, error) => void listener(error).catch(() => undefined),
+  });
+}
+
 export function createDeviceUncaughtErrors(): UncaughtErrors {
   return {
     subscribe(listener) {
-      const platformHandler = ErrorUtils.getGlobalHandler();
-
-      // `platformHandler` ends the process on a fatal error, so it runs last.
-      ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
-        let timer: ReturnType<typeof setTimeout>;
-
-        function forwardError(): void {
-          clearTimeout(timer);
-          platformHandler(error, isFatal);
-        }
-
-        new Promise<void>((resolve, reject) => {
-          timer = setTimeout(resolve, LISTENER_TIMEOUT_MS);
-          listener(error).then(resolve, reject);
-        }).then(forwardError, forwardError);
-      });
+      subscribeToExceptions(listener);
+      // Hermes has one rejection tracker. In a debug build React Native uses it for LogBox.
+      if (!__DEV__) {
+        subscribeToRejections(listener);
+      }
     },
   };
 }

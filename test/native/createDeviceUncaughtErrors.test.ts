@@ -40,3 +40,31 @@ test('the platform handler waits at most 2 s for the listener', async () => {
   await jest.advanceTimersByTimeAsync(1);
   expect(platformHandler).toHaveBeenCalledTimes(1);
 });
+
+describe('unhandled promise rejections', () => {
+  const enablePromiseRejectionTracker = jest.fn();
+
+  beforeEach(() => {
+    enablePromiseRejectionTracker.mockClear();
+    globalThis.HermesInternal = { enablePromiseRejectionTracker };
+  });
+
+  afterEach(() => {
+    delete globalThis.HermesInternal;
+    globalThis.__DEV__ = true;
+  });
+
+  test('reach the listener in a release build', () => {
+    globalThis.__DEV__ = false;
+    const listener = jest.fn(async () => {});
+    const error = new Error('Rejected');
+    createDeviceUncaughtErrors().subscribe(listener);
+    enablePromiseRejectionTracker.mock.lastCall[0].onUnhandled(0, error);
+    expect(listener.mock.calls).toEqual([[error]]);
+  });
+
+  test("keep React Native's tracker in a debug build", () => {
+    createDeviceUncaughtErrors().subscribe(async () => {});
+    expect(enablePromiseRejectionTracker).not.toHaveBeenCalled();
+  });
+});

@@ -42,5 +42,3 @@ window.navigation?.addEventListener('navigate', event => {
 });
 
 postMessage({ type: 'pageReady' });
-// Decoding the font while the host answers avoids a first layout in the fallback font.
-void document.fonts.load('1em "JetBrains Mono"');

@@ -68,8 +68,7 @@ export function createMessageHandler(
       postMessage({ type: 'taskFailed', taskId });
       return;
     }
-    const text = currentView.state.doc.toString();
-    const result = await workerClient.sendRequest({ task, text });
+    const result = await workerClient.sendRequest(task, currentView.state.doc);
     postMessage(
       result
         ? { type: 'taskFinished', taskId, version, result }

@@ -1,3 +1,6 @@
+import type { Text } from '@codemirror/state';
+import type { WorkerTask } from '../src/editor/protocol';
+import { createChunkEncoder } from './worker/textChunks';
 import type { WorkerRequest, WorkerResponse } from './worker/types';
 
 export const TASK_TIMEOUT_MS = 60_000;
@@ -9,12 +12,13 @@ interface PendingRequest {
 
 export interface WorkerClient {
   /** Resolves to null if the task throws, the worker fails or `TASK_TIMEOUT_MS` passes. */
-  sendRequest: (request: WorkerRequest) => Promise<WorkerResponse>;
+  sendRequest: (task: WorkerTask, text: Text) => Promise<WorkerResponse>;
 }
 
 /** Calls `createWorker` on the first request, and on the first one after each failure. */
 export function createWorkerClient(createWorker: () => Worker): WorkerClient {
   let worker: Worker | null = null;
+  let encodeText = createChunkEncoder();
   const pendingRequests: PendingRequest[] = [];
 
   function resolveOldestRequest(response: WorkerResponse): void {
@@ -26,6 +30,7 @@ export function createWorkerClient(createWorker: () => Worker): WorkerClient {
   function terminateWorker(): void {
     worker?.terminate();
     worker = null;
+    encodeText = createChunkEncoder();
     while (pendingRequests.length > 0) resolveOldestRequest(null);
   }
 
@@ -38,13 +43,14 @@ export function createWorkerClient(createWorker: () => Worker): WorkerClient {
   }
 
   return {
-    sendRequest: request =>
+    sendRequest: (task, text) =>
       new Promise(resolve => {
         const timeoutId = setTimeout(terminateWorker, TASK_TIMEOUT_MS);
         pendingRequests.push({ resolve, timeoutId });
         // An engine that blocks the worker either throws here or fires `error` later.
         try {
           worker ??= startWorker();
+          const request: WorkerRequest = { task, chunks: encodeText(text) };
           worker.postMessage(request);
         } catch {
           terminateWorker();

@@ -1,9 +1,11 @@
+import { Text } from '@codemirror/state';
 import {
   createWorkerClient,
   TASK_TIMEOUT_MS,
 } from '../../webview/workerClient';
 
-const REQUEST = { task: { kind: 'validate' }, text: 'a: 1' };
+const TASK = { kind: 'validate' };
+const TEXT = Text.of(['a: 1']);
 
 function createClient() {
   const workers = [];
@@ -11,7 +13,7 @@ function createClient() {
     workers.push({ postMessage: jest.fn(), terminate: jest.fn() });
     return workers.at(-1);
   });
-  return { workers, sendRequest: () => client.sendRequest(REQUEST) };
+  return { workers, sendRequest: () => client.sendRequest(TASK, TEXT) };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -33,7 +35,7 @@ test('fails a request when the worker constructor throws', async () => {
   const client = createWorkerClient(() => {
     throw new Error('SecurityError');
   });
-  expect(await client.sendRequest(REQUEST)).toBeNull();
+  expect(await client.sendRequest(TASK, TEXT)).toBeNull();
 });
 
 test('fails every pending request on an error event', async () => {
@@ -68,4 +70,15 @@ test('keeps an idle worker', () => {
   workers[0].onmessage({ data: 'result' });
   jest.advanceTimersByTime(TASK_TIMEOUT_MS);
   expect(workers[0].terminate).not.toHaveBeenCalled();
+});
+
+test('sends the whole text to a restarted worker', () => {
+  const { workers, sendRequest } = createClient();
+  sendRequest();
+  workers[0].onerror();
+  sendRequest();
+  expect(workers[1].postMessage).toHaveBeenCalledWith({
+    task: TASK,
+    chunks: ['a: 1'],
+  });
 });

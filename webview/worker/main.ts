@@ -1,9 +1,13 @@
 // The worker's entry point.
 
 import { runTask } from './runTask';
+import { createChunkDecoder } from './textChunks';
 import type { WorkerRequest, WorkerResponse } from './types';
 
-function handleRequest({ text, task }: WorkerRequest): WorkerResponse {
+const decodeChunks = createChunkDecoder();
+
+function handleRequest({ chunks, task }: WorkerRequest): WorkerResponse {
+  const text = decodeChunks(chunks);
   try {
     return runTask(text, task);
   } catch {

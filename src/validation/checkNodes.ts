@@ -1,5 +1,5 @@
 import { isAlias, isMap, isScalar } from 'yaml';
-import type { Document, ParsedNode, Scalar, YAMLMap, YAMLSeq } from 'yaml';
+import type { ParsedNode, Scalar, YAMLMap, YAMLSeq } from 'yaml';
 import { createDuplicateKeyCheck } from './errors/duplicateKeys';
 import { checkTabBeforeBracket } from './errors/tabBeforeBracket';
 import { describeUndefinedAlias } from './errors/undefinedAlias';
@@ -30,7 +30,7 @@ function addFinding(findings: Finding[], finding: Finding | undefined): void {
 /** Runs every check that needs parsed nodes, in one pass that follows no alias. */
 export function checkNodes(
   text: string,
-  documents: Document.Parsed[],
+  roots: (ParsedNode | null)[],
 ): Findings {
   const errors: Finding[] = [];
   const warnings: Finding[] = [];
@@ -89,9 +89,9 @@ export function checkNodes(
     addFinding(warnings, checkTrailingTab(text, node));
   }
 
-  for (const { contents } of documents) {
+  for (const root of roots) {
     nodesByAnchor.clear();
-    visitNode(contents, {
+    visitNode(root, {
       text,
       parent: undefined,
       key: undefined,

@@ -30,9 +30,9 @@ function checkInvalidText(text: string, stream: ParsedStream): Findings {
     edits.length > 0
       ? checkNodes(
           diagnosis.repairedText,
-          parseStream(diagnosis.repairedText).documents,
+          parseStream(diagnosis.repairedText).roots,
         )
-      : checkNodes(text, stream.documents);
+      : checkNodes(text, stream.roots);
   const reliableEnd =
     edits.length > 0
       ? diagnosis.reliableEnd
@@ -72,7 +72,7 @@ export function checkSegment(
     }
     const { errors, warnings } = stream.firstError
       ? checkInvalidText(text, stream)
-      : checkNodes(text, stream.documents);
+      : checkNodes(text, stream.roots);
     return {
       documentCount,
       errors: selectFirst([

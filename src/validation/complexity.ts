@@ -7,7 +7,10 @@ export const TOO_COMPLEX_CODE = 'tooComplex';
 export class ComplexityError extends Error {
   readonly finding: Finding;
 
-  constructor(limit: 'nestingDepth' | 'nodeCount', offset: number) {
+  constructor(
+    readonly limit: 'nestingDepth' | 'nodeCount',
+    offset: number,
+  ) {
     super(`The ${limit} limit is exceeded at offset ${offset}`);
     const reason =
       limit === 'nestingDepth'
@@ -22,16 +25,19 @@ export class ComplexityError extends Error {
   }
 }
 
-type ComplexityGuard = (lexeme: string, offset: number) => void;
+type ComplexityCheck = (
+  lexeme: string,
+  offset: number,
+) => ComplexityError | undefined;
 
 /**
  * Returns a function to call after the parser has consumed each lexeme. It
- * throws a ComplexityError as soon as a document exceeds a limit. Nodes are
+ * returns a ComplexityError as soon as a document exceeds a limit. Nodes are
  * counted by their indicators, so that empty keys and values count too.
  */
-export function createComplexityGuard(
+export function createComplexityCheck(
   stack: readonly CST.Token[],
-): ComplexityGuard {
+): ComplexityCheck {
   let nodeCount = 1;
   let isScalarNext = false;
   let flowEntryNodeCount = 0;
@@ -79,13 +85,14 @@ export function createComplexityGuard(
     else countNodes(CST.tokenType(lexeme));
 
     if (nodeCount > MAX_NODE_COUNT) {
-      throw new ComplexityError('nodeCount', offset);
+      return new ComplexityError('nodeCount', offset);
     }
     if (
       stack.length > MAX_NESTING_DEPTH &&
       getNestingDepth() > MAX_NESTING_DEPTH
     ) {
-      throw new ComplexityError('nestingDepth', offset);
+      return new ComplexityError('nestingDepth', offset);
     }
+    return undefined;
   };
 }

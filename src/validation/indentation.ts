@@ -3,6 +3,11 @@ import type { TextEdit } from './textEdit';
 
 export const REPLACE_WITH_SPACES = 'Replace with spaces';
 
+export const MISALIGNED_LINE = {
+  code: 'misalignedLine',
+  title: 'Wrong indentation',
+};
+
 export const TAB_INDENTATION = {
   code: 'tabIndentation',
   title: 'Tab in indentation',
@@ -16,6 +21,11 @@ export function getIndentation({ source }: Line): string {
 
 export function isTabIndented(line: Line): boolean {
   return getIndentation(line).includes('\t');
+}
+
+/** Such a line is an error only directly after a block scalar. */
+export function isBlankWithTab(line: Line): boolean {
+  return isTabIndented(line) && line.source.trim() === '';
 }
 
 /** True for a non-breaking, full-width or other Unicode space, which YAML reads as text. */

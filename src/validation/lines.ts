@@ -79,3 +79,20 @@ export function findIndentationStart(
   while (text[start - 1] === ' ' || text[start - 1] === '\t') start -= 1;
   return start === 0 || text[start - 1] === '\n' ? start : undefined;
 }
+
+/** Returns the offset after the line's content. A `#` with a quote after it may be quoted text. */
+export function findContentEnd({ start, source }: Line): number {
+  const lastQuoteIndex = Math.max(
+    source.lastIndexOf('"'),
+    source.lastIndexOf("'"),
+  );
+  const firstQuoteIndex = source.search(/["']|$/);
+  const firstIndex = source.indexOf(' #');
+  const index =
+    firstIndex < firstQuoteIndex
+      ? firstIndex
+      : source.indexOf(' #', lastQuoteIndex);
+  return (
+    start + (index === -1 ? source : source.slice(0, index)).trimEnd().length
+  );
+}

@@ -9,11 +9,22 @@ export function createInsertion(
   return { start: offset, end: offset, insertedText };
 }
 
-export function applyEdit(
+export function applyEdit(text: string, edit: TextEdit): string {
+  return applyEditToSlice(text, edit, 0, text.length);
+}
+
+/** Returns the text from `start` to `end`, a range that contains `edit`, with the edit applied. */
+export function applyEditToSlice(
   text: string,
-  { start, end, insertedText }: TextEdit,
+  edit: TextEdit,
+  start: number,
+  end: number,
 ): string {
-  return text.slice(0, start) + insertedText + text.slice(end);
+  return (
+    text.slice(start, edit.start) +
+    edit.insertedText +
+    text.slice(edit.end, end)
+  );
 }
 
 export function getLengthChange({

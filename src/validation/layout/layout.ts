@@ -1,10 +1,12 @@
 import { getLineEnd, getLineStart } from '../lines';
-import { applyEdit, getLengthChange, type TextEdit } from '../textEdit';
+import { applyEditToSlice, type TextEdit } from '../textEdit';
 import { learnConventions, type Conventions } from './conventions';
 import { readEntries, type Entry } from './entries';
 
 /** The entries around an error, and the conventions that they show. */
 export interface Layout {
+  /** The start of the first line that was read. */
+  start: number;
   entries: Entry[];
   conventions: Conventions;
 }
@@ -12,10 +14,13 @@ export interface Layout {
 const LOOKBEHIND_LENGTH = 48_000;
 const LOOKAHEAD_LENGTH = 16_000;
 
-export function readLayout(text: string, offset: number): Layout {
-  const start = getLineStart(text, offset - LOOKBEHIND_LENGTH);
-  const entries = readEntries(text, start, offset + LOOKAHEAD_LENGTH);
-  return { entries, conventions: learnConventions(entries) };
+export function readLayout(text: string, errorLineStart: number): Layout {
+  const start = getLineStart(text, errorLineStart - LOOKBEHIND_LENGTH);
+  const entries = readEntries(text, start, errorLineStart + LOOKAHEAD_LENGTH);
+  const trustedEntries = entries.filter(
+    ({ lineStart }) => lineStart !== errorLineStart,
+  );
+  return { start, entries, conventions: learnConventions(trustedEntries) };
 }
 
 /** Returns the last entry before the line at `lineStart`, followed by its ancestors. */
@@ -36,19 +41,23 @@ export function findOpenEntries(
   return openEntries;
 }
 
-/** Returns the entries that the lines from `lineStart` to `end` have once `edit` is applied. */
+/** Returns the entries from the edited line to `end`, once `edit` is applied. */
 export function readEditedEntries(
   text: string,
   layout: Layout,
   edit: TextEdit,
-  { lineStart, end }: { lineStart: number; end: number },
+  end: number,
 ): Entry[] {
-  const previous: Entry | undefined = findOpenEntries(layout, lineStart)[0];
-  const start = previous ? getLineEnd(text, previous.lineStart) + 1 : lineStart;
-  const source = applyEdit(text.slice(start, Math.max(end, edit.end)), {
-    ...edit,
-    start: edit.start - start,
-    end: edit.end - start,
-  });
-  return readEntries(source, 0, end - start + getLengthChange(edit), previous);
+  const previous: Entry | undefined = findOpenEntries(
+    layout,
+    getLineStart(text, edit.start),
+  )[0];
+  const start = previous
+    ? getLineEnd(text, previous.lineStart) + 1
+    : layout.start;
+  const source = applyEditToSlice(text, edit, start, Math.max(end, edit.end));
+  // An edit may reach beyond `end`, so the same number of lines is read for every edit.
+  const lineCount = text.slice(start, end).split('\n').length;
+  const { length } = source.split('\n', lineCount).join('\n');
+  return readEntries(source, 0, length, previous);
 }

@@ -1,5 +1,7 @@
 import { formatSnippet } from '../finding';
+import { MISALIGNED_LINE } from '../indentation';
 import { splitLine } from '../layout/entries';
+import { findOpenEntries } from '../layout/layout';
 import {
   findLastLine,
   findNextContentLine,
@@ -16,6 +18,9 @@ const MAX_EDIT_LENGTH = 2000;
 const BLOCK_SHIFT_COST = 2.5;
 const SIBLING_SHIFT_COST = 4;
 const UNALIGNED_TEXT_COST = 2;
+const ODD_INDENT_COST = 2;
+/** Unquoted text seldom continues on another line. */
+const PLAIN_TEXT_COST = 2;
 
 function createShiftEdit(
   text: string,
@@ -43,6 +48,12 @@ function describeSubject({ source, indent }: Line): string | undefined {
   return key === undefined ? undefined : formatSnippet(key);
 }
 
+/** One space too many or too few is the likeliest mistake, then one level, or no indentation at all. */
+function getShiftCost({ indent }: Line, shift: number): number {
+  if (Math.abs(shift) === 1) return 1;
+  return Math.abs(shift) === 2 || indent === 0 ? 2 : 3;
+}
+
 function createRepair(
   text: string,
   first: Line,
@@ -58,28 +69,47 @@ function createRepair(
   const direction = shift < 0 ? 'left' : 'right';
   return {
     finding: {
-      code: 'misalignedLine',
-      title: 'Wrong indentation',
+      ...MISALIGNED_LINE,
       message: `${subject} does not line up with the lines around it. Move ${object} ${spaces} to the ${direction}.`,
       offset: first.start + first.indent,
     },
     ambiguousMessage: `${subject} does not line up with the lines around it. Give it the same indentation as the lines that it belongs with.`,
     edit: createShiftEdit(text, first, last, shift),
     label: `${shift < 0 ? 'Remove' : 'Add'} ${spaces}`,
-    cost: cost + 1.5 * Math.log(Math.abs(shift)),
+    cost: cost + getShiftCost(first, shift),
     isEvident: false,
   };
 }
 
+function isInPlainText({ scalar, bracketOffsets }: ErrorSite): boolean {
+  return bracketOffsets.length === 0 && (scalar?.type ?? 'scalar') === 'scalar';
+}
+
+/** True if a key or item at `indent` would become more text of the unquoted value above it. */
+function foldsIntoValue(site: ErrorSite, line: Line, indent: number): boolean {
+  const [previous] = findOpenEntries(site.layout, line.start);
+  if (!previous?.hasInlineValue || indent <= previous.column) return false;
+  return describeSubject(line) !== undefined && isInPlainText(site);
+}
+
 /** Text that continues a value has no entry to cost, so it is compared with its neighbours. */
-function getTextCost(text: string, line: Line, indent: number): number {
+function getTextCost(site: ErrorSite, line: Line, indent: number): number {
+  const { text } = site;
   if (describeSubject(line)) return 0;
   const neighbors = [
     findPreviousContentLine(text, line),
     findNextContentLine(text, line),
   ];
-  if (neighbors.some(neighbor => neighbor?.indent === indent)) return 0;
-  return UNALIGNED_TEXT_COST * (1 + (indent % 2));
+  const isAligned = neighbors.some(
+    neighbor => neighbor?.indent === indent && !describeSubject(neighbor),
+  );
+  if (isAligned) return 0;
+
+  return (
+    UNALIGNED_TEXT_COST +
+    (indent % 2) * ODD_INDENT_COST +
+    (isInPlainText(site) ? PLAIN_TEXT_COST : 0)
+  );
 }
 
 /** Proposes to move a line: alone, with its children, or with its following siblings too. */
@@ -105,7 +135,9 @@ export function proposeAlignments(site: ErrorSite, line: Line): Repair[] {
     extents.push({ last: lastSibling, cost: SIBLING_SHIFT_COST });
 
   return findCandidateIndents(site, line)
-    .filter(indent => indent !== line.indent)
+    .filter(
+      indent => indent !== line.indent && !foldsIntoValue(site, line, indent),
+    )
     .flatMap(indent =>
       extents
         .filter(({ last }) => last.start - line.start <= MAX_EDIT_LENGTH)
@@ -115,7 +147,7 @@ export function proposeAlignments(site: ErrorSite, line: Line): Repair[] {
             line,
             last,
             indent,
-            cost + getTextCost(text, line, indent),
+            cost + getTextCost(site, line, indent),
           ),
         ),
     );

@@ -8,7 +8,7 @@ import type { Repair } from './repair';
 
 /** Offsets the entry that a colon creates, since a colon turns any text into a key. */
 const MISSING_COLON_COST = 4.5;
-const MULTI_WORD_KEY_COST = 1.5;
+const MULTI_WORD_KEY_COST = 2;
 
 /** The first word or quoted text, and any “=” or “;” typed instead of the colon. */
 const FIRST_WORD_PATTERN =
@@ -56,6 +56,11 @@ export function proposeMissingColons(
     nextLine !== undefined &&
     splitLine(nextLine.source).contentColumn > contentColumn;
   const isKnown = isKnownKey(layout.conventions, firstWord);
+  // A colon after “|” or “>” would turn the lines of a text block into keys.
+  if (/[:： ][|>][+-]?$/.test(content))
+    return firstWord === content
+      ? []
+      : [createRepair(firstWord, separator, true)];
   if (firstWord === content)
     return [createRepair(content, '', hasChildren || isKnown)];
 

@@ -1,13 +1,14 @@
 import type { ErrorSite } from '../syntax/errorSite';
 import { proposeBackslashEscapes } from './backslashes';
-import { proposeClosingBrackets, proposeMissingCommas } from './brackets';
 import { proposeQuoteEscapes } from './innerQuotes';
 import { proposeAlignments } from './misalignment';
 import { proposeMissingColons } from './missingColon';
+import { proposeMissingCommas } from './missingComma';
 import { proposeMissingDashes } from './missingDash';
 import type { Repair } from './repair';
 import { proposeColonRepairs, proposeDashRepairs } from './separators';
 import { proposeTabReplacements } from './tabIndentation';
+import { proposeClosingBrackets } from './unclosedBracket';
 import { proposeClosingQuotes } from './unclosedQuote';
 import { proposeUnicodeSpaceReplacements } from './unicodeIndentation';
 import { proposeQuoting } from './unquotedValue';
@@ -31,12 +32,33 @@ const LINE_PROPOSERS = [
   proposeAlignments,
 ];
 
-/** Later lines come first, so that of two equally likely lines the later one is reported. */
+/** On one very long line, such as minified JSON, only edits this near the error are tried. */
+const MAX_COLUMN_DISTANCE = 4000;
+
+function isNearError(
+  { error, errorLine }: ErrorSite,
+  { edit }: Repair,
+): boolean {
+  const isOnErrorLine =
+    edit.start >= errorLine.start && edit.end <= errorLine.end;
+  return (
+    !isOnErrorLine ||
+    Math.max(error.start - edit.start, edit.end - error.end) <=
+      MAX_COLUMN_DISTANCE
+  );
+}
+
 export function proposeRepairs(site: ErrorSite): Repair[] {
-  return [
+  if (site.error.code === 'BAD_DIRECTIVE') return [];
+  // Of two equally likely lines, the later one is reported.
+  const lines = [...site.suspectLines].reverse();
+  const repairs = [
     ...SITE_PROPOSERS.flatMap(propose => propose(site)),
-    ...[...site.suspectLines]
-      .reverse()
-      .flatMap(line => LINE_PROPOSERS.flatMap(propose => propose(site, line))),
+    ...lines.flatMap(line =>
+      LINE_PROPOSERS.flatMap(propose => propose(site, line)),
+    ),
   ];
+  return site.bracketOffsets.length > 0
+    ? repairs.filter(repair => isNearError(site, repair))
+    : repairs;
 }

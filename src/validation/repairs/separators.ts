@@ -8,6 +8,9 @@ import type { Repair } from './repair';
 const FULL_WIDTH_COLON = '：';
 const MAX_COLON_COUNT = 3;
 const LATER_COLON_COST = 2;
+/** In `image nginx:1.27`, the missing colon is the likelier mistake. */
+const SPACE_IN_KEY_COST = 6;
+const MAX_COUNTED_SPACES = 2;
 
 function describeMissingSpace(
   text: string,
@@ -71,7 +74,10 @@ function createColonRepair(text: string, offset: number, key: string): Repair {
   };
 }
 
-export function proposeColonRepairs({ text }: ErrorSite, line: Line): Repair[] {
+export function proposeColonRepairs(
+  { text, layout }: ErrorSite,
+  line: Line,
+): Repair[] {
   const { contentColumn, key } = splitLine(line.source);
   // In `a:{b: c}` and `a:"b: c"`, the colon that has a space belongs to the value.
   if (key !== undefined && !/^[^\s"']+[:：](["'[{]|\S* )/.test(key)) return [];
@@ -81,13 +87,24 @@ export function proposeColonRepairs({ text }: ErrorSite, line: Line): Repair[] {
     ? content.indexOf(content[0], 1)
     : 1;
 
+  const hasMultiWordKeys = layout.entries.some(
+    entry => entry.lineStart !== line.start && entry.key.includes(' '),
+  );
+  const spaceCost = hasMultiWordKeys
+    ? SPACE_IN_KEY_COST / 2
+    : SPACE_IN_KEY_COST;
   const repairs: Repair[] = [];
   let match = pattern.exec(content);
   while (match && repairs.length < MAX_COLON_COUNT) {
     const offset = line.start + contentColumn + match.index;
+    const name = content.slice(0, match.index);
+    const spaceCount = Math.min(
+      name.trim().split(' ').length - 1,
+      MAX_COUNTED_SPACES,
+    );
     repairs.push({
-      ...createColonRepair(text, offset, content.slice(0, match.index)),
-      cost: repairs.length * LATER_COLON_COST,
+      ...createColonRepair(text, offset, name),
+      cost: repairs.length * LATER_COLON_COST + spaceCount * spaceCost,
     });
     match = pattern.exec(content);
   }

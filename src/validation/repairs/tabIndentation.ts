@@ -1,6 +1,7 @@
 import {
   createSpaceIndentEdit,
   getIndentation,
+  isBlankWithTab,
   isTabIndented,
   REPLACE_WITH_SPACES,
   TAB_INDENTATION,
@@ -16,6 +17,7 @@ import { findCandidateIndents } from './columns';
 import type { Repair } from './repair';
 
 const TAB_WIDTHS = [2, 4];
+const MAX_BLOCK_LENGTH = 100_000;
 /** A tab is rarely typed where no indentation is meant. */
 const NO_INDENTATION_COST = 3;
 
@@ -34,6 +36,14 @@ export function proposeTabReplacements(site: ErrorSite, line: Line): Repair[] {
   });
 
   const end = line.start + getIndentation(line).length;
+  if (isBlankWithTab(line)) {
+    return [
+      {
+        ...createRepair({ start: line.start, end, insertedText: '' }, 0),
+        label: 'Remove the tab',
+      },
+    ];
+  }
   const lineRepairs = findCandidateIndents(site, line).map(indent =>
     createRepair(
       { start: line.start, end, insertedText: ' '.repeat(indent) },
@@ -46,8 +56,12 @@ export function proposeTabReplacements(site: ErrorSite, line: Line): Repair[] {
     findNextContentLine(text, line),
   ].map(neighbor => neighbor && isTabIndented(neighbor));
   if (followsTab || !precedesTab) return lineRepairs;
+  const searchedText = text.slice(0, line.end + MAX_BLOCK_LENGTH);
   const blockRepairs = TAB_WIDTHS.map(tabWidth =>
-    createRepair(createSpaceIndentEdit(text, line, isTabIndented, tabWidth), 0),
+    createRepair(
+      createSpaceIndentEdit(searchedText, line, isTabIndented, tabWidth),
+      0,
+    ),
   );
   return [...blockRepairs, ...lineRepairs];
 }

@@ -2,6 +2,7 @@ import { formatSnippet } from '../finding';
 import { splitLine } from '../layout/entries';
 import { createQuotingFix, NEEDS_QUOTES, stripComment } from '../quoting';
 import type { ErrorSite } from '../syntax/errorSite';
+import { checkCurlyQuotes } from '../warnings/curlyQuotes';
 import type { Repair } from './repair';
 
 /** Quotes make nearly any line valid, so every more specific repair comes first. */
@@ -17,12 +18,11 @@ function countMatches(source: string, pattern: RegExp): number {
 
 /** True for a value that was meant as quoted text or a collection, and has another mistake. */
 function isMalformedSyntax(value: string): boolean {
+  const isUnbalanced =
+    countMatches(value, /[[{]/g) !== countMatches(value, /[\]}]/g);
+  if (isUnbalanced && /^[[{]|[\]}]$/.test(value)) return true;
   if (/^["']/.test(value)) return value.split(value[0]).length % 2 === 0;
-  if (!/^[[{]/.test(value)) return /^[|>]\S*$/.test(value);
-  return (
-    /[\]},]$/.test(value) ||
-    countMatches(value, /[[{]/g) !== countMatches(value, /[\]}]/g)
-  );
+  return /^(\[[^\]]*\]|\{[^}]*\}|[[{].*[,:].*[\]},]|[|>]\S*)$/.test(value);
 }
 
 export function proposeQuoting({
@@ -30,6 +30,11 @@ export function proposeQuoting({
   errorLine,
   bracketOffsets,
 }: ErrorSite): Repair[] {
+  if (
+    error.code === 'KEY_OVER_1024_CHARS' ||
+    error.message.startsWith('Comments must')
+  )
+    return [];
   const { valueColumn } = splitLine(errorLine.source);
   const rest = errorLine.source
     .slice(valueColumn)
@@ -47,7 +52,9 @@ export function proposeQuoting({
   const reason = startsWithIndicator
     ? `starts with “${value[0]}”, which has a special meaning in YAML`
     : 'contains a colon, which YAML reads as the end of another key';
-  const { label, ...edit } = createQuotingFix(start, value);
+  const { label, ...edit } =
+    checkCurlyQuotes({ start, source: value })?.fix ??
+    createQuotingFix(start, value);
   return [
     {
       finding: {

@@ -1,3 +1,4 @@
+import { MISALIGNED_LINE, TAB_INDENTATION } from '../indentation';
 import { getEntryCost } from '../layout/conventions';
 import { readEditedEntries } from '../layout/layout';
 import { findNextContentLine, getLine, getLineStart } from '../lines';
@@ -21,36 +22,50 @@ interface RankedRepair {
 /** A repair is clear if each other one that works costs at least this much more. */
 const CLEAR_COST_MARGIN = 1.2;
 const MAX_TRIAL_COUNT = 40;
+const MAX_RANKED_LENGTH = 1500;
+const INDENTATION_CODES = [MISALIGNED_LINE.code, TAB_INDENTATION.code];
 
 function rankRepairs(site: ErrorSite, repairs: Repair[]): RankedRepair[] {
   const { text, layout } = site;
-  const range = {
-    lineStart: getLineStart(
-      text,
-      Math.min(...repairs.map(({ edit }) => edit.start)),
-    ),
-    end: findLookaheadEnd(
-      text,
-      Math.max(getErrorEnd(site), ...repairs.map(({ edit }) => edit.end)),
-    ),
-  };
-  return repairs
-    .map(repair => {
-      const { edit } = repair;
-      const entries = readEditedEntries(text, layout, edit, range);
-      const cost = entries.reduce(
-        (sum, entry) => sum + getEntryCost(layout.conventions, entry),
-        repair.cost,
-      );
-      const isIndentation = /^(misalignedLine|tabIndentation)$/.test(
-        repair.finding.code,
-      );
-      const meaning = isIndentation
-        ? entries.map(({ depth }) => depth).join()
-        : JSON.stringify(edit);
-      return { repair, cost, meaning };
-    })
-    .sort((a, b) => a.cost - b.cost);
+  const start = getLineStart(
+    text,
+    Math.min(...repairs.map(({ edit }) => edit.start)),
+  );
+  const lastOffset = Math.max(
+    getErrorEnd(site),
+    ...repairs.map(({ edit }) => edit.end),
+  );
+  const end = findLookaheadEnd(
+    text,
+    Math.min(lastOffset, site.error.start + MAX_RANKED_LENGTH),
+  );
+  const uneditedEntries = layout.entries.filter(
+    ({ lineStart }) => lineStart >= start && lineStart < end,
+  );
+  const uneditedCosts = uneditedEntries.map(entry =>
+    getEntryCost(layout.conventions, entry),
+  );
+
+  function rankRepair(repair: Repair): RankedRepair {
+    const { edit, finding } = repair;
+    const editedLineStart = getLineStart(text, edit.start);
+    const entriesBefore = uneditedEntries.filter(
+      ({ lineStart }) => lineStart < editedLineStart,
+    );
+    const entriesAfter = readEditedEntries(text, layout, edit, end);
+    const cost = uneditedCosts
+      .slice(0, entriesBefore.length)
+      .concat(
+        entriesAfter.map(entry => getEntryCost(layout.conventions, entry)),
+      )
+      .reduce((sum, entryCost) => sum + entryCost, repair.cost);
+    const meaning = INDENTATION_CODES.includes(finding.code)
+      ? [...entriesBefore, ...entriesAfter].map(({ depth }) => depth).join()
+      : JSON.stringify(edit);
+    return { repair, cost, meaning };
+  }
+
+  return repairs.map(rankRepair).sort((a, b) => a.cost - b.cost);
 }
 
 /** Returns the offset before which a remaining error shows that `repair` did not work. */

@@ -21,7 +21,12 @@ import {
 } from './excerpt';
 import { describeParserError } from './parserMessages';
 import { diagnoseTemplate } from './template';
-import { createTrialRunner, findEditOrigin, type TrialRunner } from './trials';
+import {
+  createTrialBudget,
+  createTrialRunner,
+  findEditOrigin,
+  type TrialRunner,
+} from './trials';
 
 export interface SyntaxDiagnosis {
   errors: Finding[];
@@ -34,8 +39,6 @@ export interface SyntaxDiagnosis {
 
 const FIRST_EXCERPT_LENGTH = 4000;
 const MAX_EXCERPT_LENGTH = 64_000;
-/** Trials parse at most this many characters more than the text has. */
-const EXTRA_TRIAL_LENGTH = 500_000;
 
 function diagnoseError(
   site: ErrorSite,
@@ -56,6 +59,15 @@ function diagnoseError(
   };
 }
 
+/** Frees the tokens of text that is too far back to hold the cause of a later error. */
+function discardOldExcerpts(excerpts: Excerpt[]): void {
+  const neededOffset = excerpts[0].origin.offset - MAX_EXCERPT_LENGTH;
+  const lastNeededIndex = excerpts.findIndex(
+    ({ origin }) => origin.offset <= neededOffset,
+  );
+  if (lastNeededIndex !== -1) excerpts.splice(lastNeededIndex + 1);
+}
+
 /** Parses from `start` to the next error or the end of `text`, and prepends each part to `excerpts`. */
 function parseToNextError(
   text: string,
@@ -67,6 +79,7 @@ function parseToNextError(
   for (;;) {
     const end = origin.offset + length;
     excerpts.unshift(parseExcerpt(text, origin, end));
+    discardOldExcerpts(excerpts);
     if (excerpts[0].firstError || end >= text.length) return;
     const { ignoredErrorStart = end } = excerpts[0];
     const nextOrigin = findResumePoint(
@@ -114,7 +127,7 @@ export function diagnoseSyntax(
   };
   const { errors, edits } = diagnosis;
   const excerpts = [fullParse];
-  const budget = { remainingLength: text.length + EXTRA_TRIAL_LENGTH };
+  const budget = createTrialBudget();
 
   while (excerpts[0].firstError) {
     const site = createErrorSite(

@@ -1,6 +1,7 @@
 import type { CST } from 'yaml';
-import { getStepCost } from '../layout/conventions';
-import { findOpenEntries, readLayout, type Layout } from '../layout/layout';
+
+import { isBlankWithTab } from '../indentation';
+import { readLayout, type Layout } from '../layout/layout';
 import {
   findLastLine,
   findNextContentLine,
@@ -11,7 +12,8 @@ import {
 } from '../lines';
 import { getBracketOffsets, getOffsetShift, type Excerpt } from './excerpt';
 import type { ParserError } from './parseStream';
-import { findTokenPath } from './tokens';
+import { findSuspectLines } from './suspectLines';
+import { findTokenPath, isSignificant } from './tokens';
 
 interface ScalarToken {
   type: CST.Token['type'];
@@ -33,10 +35,6 @@ export interface ErrorSite {
   bracketOffsets: number[];
   layout: Layout;
 }
-
-/** An ancestor whose indentation costs more than this is a suspect at any distance. */
-const UNUSUAL_STEP_COST = 2;
-const MAX_SUSPECT_ANCESTOR_COUNT = 4;
 
 export function isQuoted({ type }: ScalarToken): boolean {
   return type === 'single-quoted-scalar' || type === 'double-quoted-scalar';
@@ -63,37 +61,11 @@ function findScalar(excerpt: Excerpt, offset: number): ScalarToken | undefined {
 
 function findErrorLine(text: string, offset: number): Line {
   const line = getLine(text, offset);
-  if (hasContent(line) && offset < line.end) return line;
+  if (hasContent(line) ? offset < line.end : isBlankWithTab(line)) return line;
   const lastLine = hasContent(line)
     ? line
     : findPreviousContentLine(text, line);
   return findNextContentLine(text, line) ?? lastLine ?? line;
-}
-
-function findSuspectLines(site: Omit<ErrorSite, 'suspectLines'>): Line[] {
-  const { text, error, errorLine, scalar, bracketOffsets, layout } = site;
-  const previousLine = findPreviousContentLine(text, errorLine);
-  const endLine = getLine(text, Math.max(error.start, error.end - 1));
-  const unusualAncestors = findOpenEntries(layout, errorLine.start)
-    .filter(entry => getStepCost(layout.conventions, entry) > UNUSUAL_STEP_COST)
-    .slice(0, MAX_SUSPECT_ANCESTOR_COUNT);
-
-  const lines = [
-    errorLine,
-    findNextContentLine(text, errorLine),
-    previousLine,
-    previousLine && findPreviousContentLine(text, previousLine),
-    endLine,
-    findPreviousContentLine(text, endLine),
-    scalar && getLine(text, scalar.start),
-    ...bracketOffsets.slice(-1).map(offset => getLine(text, offset)),
-    ...unusualAncestors.map(({ lineStart }) => getLine(text, lineStart)),
-  ];
-  const linesByStart = new Map<number, Line>();
-  for (const line of lines) {
-    if (line && hasContent(line)) linesByStart.set(line.start, line);
-  }
-  return Array.from(linesByStart.values()).sort((a, b) => a.start - b.start);
 }
 
 /** Narrows the error of an unclosed quote, which can reach the end of the text, to its block. */
@@ -115,30 +87,65 @@ function narrowToBlock(
   };
 }
 
+/** In `"a" b: c`, the parser first objects to a key at `"a"`, although the mistake is at `b`. */
+function moveToStrayToken(excerpt: Excerpt, error: ParserError): ParserError {
+  const shift = getOffsetShift(excerpt.origin);
+  const offset = error.start - shift;
+  const { steps } = findTokenPath(excerpt.tokens, offset);
+  const keyStep = steps.find(({ item }) => item?.key?.offset === offset);
+  const token = keyStep?.item?.sep?.find(isSignificant);
+  if (
+    !token ||
+    token.type === 'map-value-ind' ||
+    keyStep?.item?.key?.type === 'scalar'
+  )
+    return error;
+  const start = token.offset + shift;
+  return {
+    code: 'UNEXPECTED_TOKEN',
+    message: `Unexpected ${token.type}`,
+    start,
+    end: start + 1,
+  };
+}
+
+/** Corrects the range of a parser error, and finds the scalar that it is in or follows. */
+export function locateError(
+  text: string,
+  excerpt: Excerpt,
+  parserError: ParserError,
+): Pick<ErrorSite, 'error' | 'scalar'> {
+  const unclosedScalar = [parserError.start - 1, parserError.start]
+    .map(offset => findScalar(excerpt, offset))
+    .find(scalar => scalar && isUnclosedQuote(scalar));
+  if (unclosedScalar) {
+    return {
+      error: narrowToBlock(text, parserError, unclosedScalar),
+      scalar: unclosedScalar,
+    };
+  }
+  const error = moveToStrayToken(excerpt, parserError);
+  return { error, scalar: findScalar(excerpt, error.start - 1) };
+}
+
 export function createErrorSite(
   text: string,
   excerpt: Excerpt,
   parserError: ParserError,
 ): ErrorSite {
-  const scalarAtError = findScalar(excerpt, parserError.start);
-  const scalarBeforeError = findScalar(excerpt, parserError.start - 1);
-  const unclosedScalar = [scalarBeforeError, scalarAtError].find(
-    scalar => scalar && isUnclosedQuote(scalar),
-  );
-  const error = unclosedScalar
-    ? narrowToBlock(text, parserError, unclosedScalar)
-    : parserError;
+  const { error, scalar } = locateError(text, excerpt, parserError);
   const path = findTokenPath(
     excerpt.tokens,
     error.start - 1 - getOffsetShift(excerpt.origin),
   );
+  const errorLine = findErrorLine(text, error.start);
   const site = {
     text,
     error,
-    errorLine: findErrorLine(text, error.start),
-    scalar: unclosedScalar ?? scalarBeforeError,
+    errorLine,
+    scalar,
     bracketOffsets: getBracketOffsets(excerpt, path),
-    layout: readLayout(text, error.start),
+    layout: readLayout(text, errorLine.start),
   };
   return { ...site, suspectLines: findSuspectLines(site) };
 }

@@ -6,7 +6,7 @@ import {
   hasContent,
 } from '../lines';
 import { parseStream, type ParserError } from './parseStream';
-import { findTokenPath, type TokenPath } from './tokens';
+import { findTokenPath, getItemStart, type TokenPath } from './tokens';
 
 /** A position from which the text can be parsed without what precedes it. */
 export interface ResumePoint {
@@ -36,7 +36,8 @@ export const TEXT_START: ResumePoint = {
 
 /** The lexer ends an unclosed quote at the next dedent only if another quote follows. */
 const QUOTE_TERMINATOR = '\n#"\'';
-const MAX_LINE_OVERRUN = 2000;
+/** How far an excerpt is extended to reach the end of a line. */
+export const MAX_LINE_OVERRUN = 2000;
 /** The length of the longest escape sequence, which a cut can split. */
 const CUT_MARGIN = 10;
 
@@ -54,7 +55,7 @@ function findCut(text: string, minEnd: number): number {
   return cut;
 }
 
-function findContentEnd(source: string): number {
+function findLastContentLineEnd(source: string): number {
   const line = getLine(source, source.length);
   return (
     (hasContent(line) ? line : findPreviousContentLine(source, line))?.end ?? 0
@@ -76,7 +77,7 @@ export function parseExcerpt(
   if (!error) return { origin, tokens, firstError: undefined };
   const shift = getOffsetShift(origin);
   const start = Math.max(error.start + shift, origin.offset);
-  if (isTruncated && error.end >= findContentEnd(source) - CUT_MARGIN) {
+  if (isTruncated && error.end >= findLastContentLineEnd(source) - CUT_MARGIN) {
     return { origin, tokens, firstError: undefined, ignoredErrorStart: start };
   }
   const end = Math.max(error.end + shift, start);
@@ -113,7 +114,7 @@ function getDirectivePrefix(tokens: CST.Token[], offset: number): string {
 
 /**
  * Returns the start of the innermost item that starts at or before `offset`.
- * `excerpts` is ordered newest first, and its last element starts at TEXT_START.
+ * `excerpts` is ordered newest first.
  */
 export function findResumePoint(
   excerpts: Excerpt[],
@@ -129,7 +130,8 @@ export function findResumePoint(
   let prefix = getDirectivePrefix(excerpt.tokens, offset - shift);
   let blockIndent = -1;
   let bracketCount = 0;
-  for (const { collection, itemStart } of path.steps) {
+  for (const { collection, item } of path.steps) {
+    const itemStart = item && getItemStart(item);
     let itemHead: string;
     if (collection.type === 'flow-collection') {
       if (bracketCount === 0) prefix += ' '.repeat(blockIndent + 1);
@@ -137,6 +139,7 @@ export function findResumePoint(
       prefix += collection.start.source;
       itemHead = collection.start.source === '{' ? 'key: ' : '';
     } else {
+      if (bracketCount > 0) break;
       blockIndent = collection.indent;
       prefix += ' '.repeat(blockIndent);
       itemHead = collection.type === 'block-map' ? 'key:\n' : '-\n';

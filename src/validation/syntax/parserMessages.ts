@@ -1,7 +1,7 @@
 import type { ErrorCode } from 'yaml';
 import { formatSnippet, type Finding } from '../finding';
 import { isTabIndented, TAB_INDENTATION } from '../indentation';
-import { describeUnclosedBracket } from '../repairs/brackets';
+import { describeUnclosedBracket } from '../repairs/unclosedBracket';
 import { describeUnclosedQuote } from '../repairs/unclosedQuote';
 import { isUnclosedQuote, type ErrorSite } from './errorSite';
 
@@ -193,7 +193,9 @@ export function describeParserError(site: ErrorSite): Finding {
     error.start < errorLine.end
       ? Math.max(error.start, contentStart)
       : contentStart;
-  const snippet = formatSnippet(text.slice(offset, errorLine.end).trim());
+  const snippet = formatSnippet(
+    text.slice(offset, errorLine.end).trim() || errorLine.source,
+  );
   return {
     code: error.code === 'TAB_AS_INDENT' ? TAB_INDENTATION.code : 'syntax',
     title,

@@ -17,12 +17,12 @@ type Collection = CST.BlockMap | CST.BlockSequence | CST.FlowCollection;
 
 export interface TokenPath {
   /** The collections that are open at the offset, outermost first. */
-  steps: { collection: Collection; itemStart: number | undefined }[];
+  steps: { collection: Collection; item: CST.CollectionItem | undefined }[];
   /** The last token inside them that starts at or before the offset. */
   leaf: CST.Token | undefined;
 }
 
-function getItemStart({
+export function getItemStart({
   start,
   key,
   sep,
@@ -64,7 +64,7 @@ export function findTokenPath(tokens: CST.Token[], offset: number): TokenPath {
   if (!token || token.offset > offset) return { steps, leaf: undefined };
   while ('items' in token && !isClosedAt(token, offset)) {
     const item = findItem(token, offset);
-    steps.push({ collection: token, itemStart: item && getItemStart(item) });
+    steps.push({ collection: token, item });
     if (!item?.value || item.value.offset > offset) {
       return { steps, leaf: item?.key ?? undefined };
     }

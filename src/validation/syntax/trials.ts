@@ -1,14 +1,15 @@
 import { findNextContentLine, getLine, getLineStart } from '../lines';
 import {
-  applyEdit,
+  applyEditToSlice,
   getLengthChange,
   getOffsetBeforeEdit,
   recordEdit,
   type TextEdit,
 } from '../textEdit';
-import type { ErrorSite } from './errorSite';
+import { locateError, type ErrorSite } from './errorSite';
 import {
   findResumePoint,
+  MAX_LINE_OVERRUN,
   parseExcerpt,
   type Excerpt,
   type ResumePoint,
@@ -21,13 +22,19 @@ export interface TrialBudget {
 
 /**
  * Returns the offset, in the unedited text, of the first error that remains
- * after an edit: Infinity if there is none nearby, -1 if the budget is spent.
+ * after an edit: Infinity if there is none nearby, -1 if it is too costly to tell.
  */
 export type TrialRunner = (edit: TextEdit) => number;
 
 const LOOKAHEAD_LENGTH = 500;
 const LOOKAHEAD_LINE_COUNT = 3;
-const MAX_LINE_CONTEXT_LENGTH = 4000;
+const MAX_LINE_CONTEXT_LENGTH = 2000;
+const MAX_TRIAL_LENGTH = 150_000;
+const TOTAL_TRIAL_LENGTH = 1_000_000;
+
+export function createTrialBudget(): TrialBudget {
+  return { remainingLength: TOTAL_TRIAL_LENGTH };
+}
 
 /** Returns how far the text must be read to judge a change at `offset`. */
 export function findLookaheadEnd(text: string, offset: number): number {
@@ -67,16 +74,27 @@ export function createTrialRunner(
   return edit => {
     const origin = findEditOrigin(site, excerpts, edit);
     const end = findLookaheadEnd(text, Math.max(edit.end, getErrorEnd(site)));
-    if (end - origin.offset > budget.remainingLength) return -1;
-    budget.remainingLength -= end - origin.offset;
+    const length = end - origin.offset;
+    if (length > Math.min(MAX_TRIAL_LENGTH, budget.remainingLength)) return -1;
+    budget.remainingLength -= length;
 
-    const { firstError } = parseExcerpt(
-      applyEdit(text, edit),
-      origin,
-      end + getLengthChange(edit),
+    // Editing a slice spares a copy of the whole text for each trial.
+    const source = applyEditToSlice(
+      text,
+      edit,
+      origin.offset,
+      end + 2 * MAX_LINE_OVERRUN,
     );
-    return firstError
-      ? getOffsetBeforeEdit(firstError.start, recordEdit(text, edit))
-      : Infinity;
+    const excerpt = parseExcerpt(
+      source,
+      { ...origin, offset: 0 },
+      length + getLengthChange(edit),
+    );
+    if (!excerpt.firstError) return Infinity;
+    const { error } = locateError(source, excerpt, excerpt.firstError);
+    return getOffsetBeforeEdit(
+      origin.offset + error.start,
+      recordEdit(text, edit),
+    );
   };
 }

@@ -8,7 +8,10 @@ const PAIR_PATTERN =
 /** A second colon marks an identifier such as an ARN, unless the value is quoted, a URL or a time. */
 const IDENTIFIER_PATTERN = /^[^"'\d:][^:]*:(?!\/\/)/;
 /** Lists with these keys mix `a:b` strings with maps on purpose. */
-const SHORT_SYNTAX_KEY_PATTERN = /^(volumes|ports|devices|services|images?)$/i;
+const SHORT_SYNTAX_KEY_PATTERN =
+  /^(volumes|ports|devices|services|images?|tags|labels)$/i;
+/** Keys that commonly start a list item. */
+const ITEM_KEY_PATTERN = /^(name|alias|platform|uses|entity_id)$/;
 const MAX_COMPARED_ITEM_COUNT = 20;
 
 /** True where a key is likelier than an image tag, a volume mount or a host and port. */
@@ -21,6 +24,7 @@ function isKeyExpected(
   if (isSeq(parent)) {
     if (parent.flow || SHORT_SYNTAX_KEY_PATTERN.test(getKeyName(context)))
       return false;
+    if (ITEM_KEY_PATTERN.test(name)) return true;
     return parent.items
       .slice(0, MAX_COMPARED_ITEM_COUNT)
       .some(item => isMap(item) && text.startsWith(`${name}:`, item.range[0]));

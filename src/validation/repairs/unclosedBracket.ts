@@ -1,34 +1,12 @@
 import type { Finding } from '../finding';
 import { splitLine } from '../layout/entries';
-import {
-  findLastLine,
-  findNextContentLine,
-  getLine,
-  type Line,
-} from '../lines';
+import { findContentEnd, findLastLine, getLine } from '../lines';
 import type { ErrorSite } from '../syntax/errorSite';
 import { createInsertion, type TextEdit } from '../textEdit';
 import type { Repair } from './repair';
 
 function getClosingBracket(openingBracket: string): string {
   return openingBracket === '[' ? ']' : '}';
-}
-
-/** Returns the offset after the line's content. A `#` with a quote after it may be quoted text. */
-function findContentEnd({ start, source }: Line): number {
-  const lastQuoteIndex = Math.max(
-    source.lastIndexOf('"'),
-    source.lastIndexOf("'"),
-  );
-  const firstQuoteIndex = source.search(/["']|$/);
-  const firstIndex = source.indexOf(' #');
-  const index =
-    firstIndex < firstQuoteIndex
-      ? firstIndex
-      : source.indexOf(' #', lastQuoteIndex);
-  return (
-    start + (index === -1 ? source : source.slice(0, index)).trimEnd().length
-  );
 }
 
 export function describeUnclosedBracket(text: string, offset: number): Finding {
@@ -85,41 +63,4 @@ export function proposeClosingBrackets({
     );
   }
   return repairs;
-}
-
-/** Proposes a comma at the end of a line between brackets, or where the error is. */
-export function proposeMissingCommas(
-  { text, error, bracketOffsets }: ErrorSite,
-  line: Line,
-): Repair[] {
-  if (bracketOffsets.length === 0) return [];
-  const offsets = new Set([findContentEnd(line)]);
-  if (
-    error.message.startsWith('Missing ,') &&
-    error.start > line.start + line.indent &&
-    error.start < line.end
-  ) {
-    offsets.add(
-      line.start + text.slice(line.start, error.start).trimEnd().length,
-    );
-  }
-  if (!findNextContentLine(text, line)) offsets.delete(findContentEnd(line));
-  return Array.from(offsets)
-    .filter(
-      offset =>
-        offset > bracketOffsets[0] && !',[{:'.includes(text[offset - 1]),
-    )
-    .map(offset => ({
-      finding: {
-        code: 'missingComma',
-        title: 'Missing comma',
-        message:
-          'Items between brackets are separated by commas. Add a comma after this item.',
-        offset,
-      },
-      edit: createInsertion(offset, ','),
-      label: 'Add a comma',
-      cost: 0,
-      isEvident: /\s/.test(text.charAt(offset)),
-    }));
 }

@@ -5,7 +5,7 @@
 
 @font-face {
   font-family: JetBrainsMono-Regular;
-  src: url('../node_modules/@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf');
+  src: url('../src/generated/JetBrainsMono-Regular.ttf');
 }
 
 html,

@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {
-  codeFont,
+  CODE_FONT_FAMILY,
   MAX_BAR_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radius,
@@ -27,6 +27,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   icon?: GlyphName;
   suffix?: string | null;
+  isCode?: boolean;
   hasError?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -36,6 +37,7 @@ export default function TextField({
   label,
   icon,
   suffix,
+  isCode,
   hasError,
   style,
   ...inputProps
@@ -67,7 +69,7 @@ export default function TextField({
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onFocus={() => setHasFocus(true)}
         onBlur={() => setHasFocus(false)}
-        style={[styles.input, inputProps.value !== '' && codeFont]}
+        style={[styles.input, isCode && styles.code]}
         {...inputProps}
       />
       {suffix && (
@@ -96,6 +98,7 @@ const buildStyles = (colors: Palette) =>
       backgroundColor: colors.surfaceContainer,
     },
     focused: { borderColor: colors.primary },
+    code: { fontFamily: CODE_FONT_FAMILY },
     invalid: { borderColor: colors.error },
     input: {
       flex: 1,

@@ -24,11 +24,8 @@ export const contentColumn = {
   alignSelf: 'center',
 } satisfies ViewStyle;
 
-export const codeFont = {
-  fontFamily: 'JetBrainsMono-Regular',
-  // The font's ligatures would draw `---` or `|-` as one symbol.
-  fontVariant: ['no-common-ligatures', 'no-contextual'],
-} satisfies TextStyle;
+/** The font's PostScript name on iOS, and its file name on Android. */
+export const CODE_FONT_FAMILY = 'JetBrainsMono-Regular';
 
 export const typography = {
   screenTitle: { fontSize: 24, lineHeight: 32, fontWeight: '700' },
@@ -40,5 +37,5 @@ export const typography = {
   label: { fontSize: 14, lineHeight: 20, fontWeight: '700' },
   smallLabel: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
   caption: { fontSize: 13, lineHeight: 18 },
-  code: { ...codeFont, fontSize: 14, lineHeight: 22 },
+  code: { fontFamily: CODE_FONT_FAMILY, fontSize: 14, lineHeight: 22 },
 } satisfies Record<string, TextStyle>;

@@ -63,6 +63,7 @@ function FindRow(): ReactNode {
         submitBehavior="submit"
         onChangeText={query => setSearchPattern(runtime, { query })}
         onSubmitEditing={() => moveToMatch(runtime, 'next')}
+        isCode
         style={styles.field}
       />
       <IconButton
@@ -101,6 +102,7 @@ function ReplaceRow(): ReactNode {
         label="Replace text"
         value={replacement}
         onChangeText={text => runtime.search.setState({ replacement: text })}
+        isCode
         style={styles.field}
       />
       <Button

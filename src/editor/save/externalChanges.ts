@@ -17,12 +17,19 @@ import { toTextOffset } from '../text/mappedText';
 export type SaveMode = 'save' | 'saveAs';
 
 /** Reads the open file, which exceeds the size limit after a Save anyway. */
-export function readOpenFile(
+export async function readOpenFile(
   { fileStore, session }: EditorContext,
   file: FileReference,
 ): Promise<ReadResult> {
   const knownSize = session.getState().fileBytes?.length ?? 0;
-  return readFile(fileStore, file, Math.max(MAX_FILE_SIZE, knownSize));
+  const result = await readFile(
+    fileStore,
+    file,
+    Math.max(MAX_FILE_SIZE, knownSize),
+  );
+  // Android revokes the grant for a file that is deleted or renamed.
+  const isRevoked = !result.ok && result.code === 'PERMISSION_DENIED';
+  return isRevoked ? { ok: false, code: 'NOT_FOUND' } : result;
 }
 
 /** Whether `result` differs from the bytes that the session last read or wrote. */

@@ -13,7 +13,8 @@ export interface SaveFailure {
 }
 
 const CAUSE_MESSAGES: Record<WriteErrorCode, string> = {
-  NOT_FOUND: 'The file was moved or deleted.',
+  NOT_FOUND:
+    'The file was moved or deleted, or Yamloft no longer has access to it.',
   PERMISSION_DENIED:
     'The file is read-only, or Yamloft no longer has permission to change it.',
   NO_SPACE: 'There is not enough storage space.',
@@ -26,7 +27,7 @@ const CONDITION_MESSAGES: Record<SaveFailure['fileCondition'], string> = {
   intact: 'is intact, without your changes.',
   damaged:
     'may now be incomplete, and its earlier contents could not be put back.',
-  missing: 'is no longer where you opened it.',
+  missing: 'can’t be saved where you opened it.',
   new: 'may be empty or incomplete.',
 };
 
@@ -36,8 +37,7 @@ export async function offerSaveAs(
   { code, displayName, fileCondition }: SaveFailure,
 ): Promise<boolean> {
   const choice = await showDialog(dialogs, {
-    title:
-      fileCondition === 'missing' ? 'File no longer exists' : 'Couldn’t save',
+    title: fileCondition === 'missing' ? 'File unavailable' : 'Couldn’t save',
     message: `${CAUSE_MESSAGES[code]} “${displayName}” ${CONDITION_MESSAGES[fileCondition]}\n\nYour text is still in the editor. Use Save As to keep it.`,
     actions: [CANCEL_ACTION, { label: 'Save As', variant: 'filled' }],
   });

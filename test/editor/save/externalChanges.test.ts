@@ -1,3 +1,4 @@
+import { FileError } from '../../../src/files/fileStore';
 import {
   expectNoText,
   expectText,
@@ -92,6 +93,16 @@ describe.each([
     services.fileStore.chosenName = 'restored.yml';
     await pressButton('Save As');
     expect(getFileText('restored.yml')).toBe('port: 8080');
+  });
+
+  it('treats a revoked grant like a deleted file', async () => {
+    await launchWithFile('port: 80');
+    services.fileStore.read.mockRejectedValue(
+      new FileError('PERMISSION_DENIED'),
+    );
+    await detectChange();
+    expectText('File unavailable');
+    expect(hasUnsavedDot()).toBe(true);
   });
 
   it('marks the text of a deleted file as unsaved', async () => {

@@ -37,6 +37,19 @@ export default defineConfig(
   },
   // A log line could carry file text or a file name off the device.
   { files: ['{src,webview}/**/*.{ts,tsx}'], rules: { 'no-console': 'error' } },
+  {
+    files: ['**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXText[value=/^ +$/]',
+          message:
+            'This space is a text node, which React Native rejects outside Text.',
+        },
+      ],
+    },
+  },
   importRules,
   prettier,
 );

@@ -12,6 +12,8 @@ import type { Layout, Scene } from './scene';
 
 // Longer than the search debounce plus a transition, and shorter than the check debounce.
 const SETTLE_DELAY_MS = 600;
+// The steps run before a keyboard would shrink the screen below this height.
+const MIN_STEP_HEIGHT = 360;
 
 const VIEWPORTS: Record<Layout, ViewportSize> = {
   phone: { width: 360, height: 780 },
@@ -29,15 +31,20 @@ async function captureScene(
   layout: Layout,
   colorScheme: 'light' | 'dark',
 ): Promise<void> {
+  const viewport = VIEWPORTS[layout];
   const page = await browser.newPage({
     baseURL,
     colorScheme,
-    viewport: VIEWPORTS[layout],
+    viewport: {
+      ...viewport,
+      height: Math.max(viewport.height, MIN_STEP_HEIGHT),
+    },
     deviceScaleFactor: 2,
   });
   const app = new PreviewDriver(page);
   await app.launchApp(scene.query);
   await scene.runSteps?.(app);
+  await page.setViewportSize(viewport);
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.screenshot({
     path: `screenshots/${layout}/${scene.name}-${colorScheme}.png`,

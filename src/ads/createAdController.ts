@@ -15,7 +15,7 @@ import {
   type AdPacing,
 } from './adPacing';
 import type { AdConsent, AdService } from './adService';
-import { requestAd } from './requestAd';
+import { AD_TIMEOUT_MS, requestAd } from './requestAd';
 
 export interface AdState extends AdConsent {
   /** `presenting` lasts from the request to show a loaded ad, which cannot be cancelled, until it closes. */
@@ -103,10 +103,12 @@ export function createAdController({
     showPrivacyOptions: () =>
       updateConsent(() => adService.showPrivacyOptions()),
     async offerAppOpenAd() {
+      const openedAt = Date.now();
       if (!store.getState().canRequestAds && canInterruptUser()) {
         await updateConsent(() => adService.gatherConsent());
       }
-      await offerAd('appOpen');
+      // After slow consent, the user is already at work.
+      if (Date.now() - openedAt < AD_TIMEOUT_MS) await offerAd('appOpen');
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { AdFormat } from './adPacing';
 import type { AdRequest, AdResult, AdService } from './adService';
 
-const AD_TIMEOUT_MS = 5000;
+export const AD_TIMEOUT_MS = 5000;
 
 /**
  * Calls the ad service with a timeout for loading, and another for opening the loaded ad.

@@ -37,23 +37,28 @@ export default function AppLayers({ children }: AppLayersProps): ReactNode {
   }
 
   return (
-    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+    <View
+      collapsable={false}
+      style={[
+        styles.fill,
+        isAdPresenting && styles.blocked,
+        { backgroundColor: colors.background },
+      ]}
+    >
       <Layer isCovered={hasGate}>
         <Layer isCovered={hasDialog}>
-          <CrashBoundary onCrash={handleCrash}>{children} </CrashBoundary>
+          <CrashBoundary onCrash={handleCrash}>{children}</CrashBoundary>
         </Layer>
         <Snackbar />
         <DialogHost />
       </Layer>
       {hasGate && <ConnectivityGate />}
-      {/* Blocks touches, so that no edit starts under an ad that is about to appear. */}
-      {isAdPresenting && (
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // No edit may start under an ad that is about to appear.
+  blocked: { pointerEvents: 'none' },
 });

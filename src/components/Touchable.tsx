@@ -1,8 +1,10 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
+  type Role,
   type StyleProp,
   type View,
   type ViewStyle,
@@ -14,8 +16,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+// iOS has no trait for these roles, so VoiceOver would not announce them as controls.
+function getPlatformRole(role: Role): Role {
+  return Platform.OS === 'ios' && (role === 'tab' || role === 'menuitem')
+    ? 'button'
+    : role;
+}
+
 /** A button with the pressed and disabled states that every control shares. */
 export default function Touchable({
+  role = 'button',
   style,
   disabled,
   ...pressableProps
@@ -23,7 +33,7 @@ export default function Touchable({
   const { colors } = useTheme();
   return (
     <Pressable
-      role="button"
+      role={getPlatformRole(role)}
       android_ripple={{ color: colors.ripple, foreground: true }}
       disabled={disabled}
       style={({ pressed }) => [

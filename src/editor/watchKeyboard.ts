@@ -1,5 +1,4 @@
 import { Keyboard } from 'react-native';
-import { isScreenCovered } from '../dialogs/dialogStore';
 import type { EditorContext } from './editorContext';
 import { getOfflineNotice } from './offlineNotice';
 
@@ -14,8 +13,11 @@ export function watchKeyboard(context: EditorContext): void {
   const { ads, connectivity, dialogs, session } = context;
 
   dialogs.subscribe((state, previous) => {
-    if (isScreenCovered(state) && !isScreenCovered(previous))
-      dismissKeyboard(context);
+    const hasNewOverlay =
+      state.dialogQueue.length > previous.dialogQueue.length ||
+      state.systemScreenCount > previous.systemScreenCount ||
+      (state.overlay !== null && previous.overlay === null);
+    if (hasNewOverlay) dismissKeyboard(context);
   });
   ads.store.subscribe(({ status }) => {
     if (status === 'presenting') dismissKeyboard(context);

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import AppText from '../components/AppText';
-import { useBottomInset } from '../components/hooks/useBottomInset';
 import Screen from '../components/Screen';
 import Section from '../components/Section';
 import AppLogo from '../components/settings/AppLogo';
@@ -16,7 +16,7 @@ import { spacing } from '../theme';
 export default function AboutScreen(): ReactNode {
   const { ads, dialogs } = useRuntime();
   const navigation = useNavigation();
-  const paddingBottom = useBottomInset();
+  const paddingBottom = useSafeAreaInsets().bottom;
   const isPrivacyOptionsRequired = useStore(
     ads.store,
     state => state.isPrivacyOptionsRequired,

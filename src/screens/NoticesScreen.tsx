@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { useBottomInset } from '../components/hooks/useBottomInset';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Screen from '../components/Screen';
 import LicenseRow from '../components/settings/LicenseRow';
 import { notices } from '../generated/about';
 
 export default function NoticesScreen(): ReactNode {
   const navigation = useNavigation();
-  const paddingBottom = useBottomInset();
+  const paddingBottom = useSafeAreaInsets().bottom;
   return (
     <Screen title="Open-source notices" onBack={() => navigation.goBack()}>
       <FlatList

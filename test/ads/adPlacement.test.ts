@@ -7,7 +7,6 @@ import {
   launchApp,
   launchWithFile,
   pressButton,
-  pressControl,
   restartApp,
   returnFromBackground,
   services,
@@ -79,6 +78,15 @@ describe('the app-open ad', () => {
     services.adService.consent.canRequestAds = false;
     await launchApp();
     expect(services.adService.calls).toEqual([]);
+  });
+
+  it('is not requested after consent that took 5 s', async () => {
+    const { adService } = services;
+    adService.gatherConsent = () =>
+      new Promise(resolve => setTimeout(resolve, 5000, adService.consent));
+    await launchApp();
+    await advanceTime(5000);
+    expect(adService.calls).toEqual([]);
   });
 
   it('does not count when it fails to load', async () => {
@@ -154,7 +162,7 @@ describe('an interstitial, after two earlier actions', () => {
 describe('Ad privacy options', () => {
   async function showAbout() {
     await launchApp();
-    await pressControl('tab', 'Settings');
+    await pressButton('Settings');
     await pressButton('About');
   }
 

@@ -18,7 +18,7 @@ import {
 
 async function launchOnSettings() {
   await launchApp();
-  await pressControl('tab', 'Settings');
+  await pressButton('Settings');
 }
 
 async function getPageOptionsAfterRestart() {
@@ -87,7 +87,7 @@ it('draws no screen before the stored theme is known', async () => {
 it('clears the recent files after confirmation', async () => {
   await launchWithFile('a: 1');
   await pressButton('Back');
-  await pressControl('tab', 'Settings');
+  await pressButton('Settings');
   await pressButton('Clear recent files');
   await pressButton('Clear');
   expect(getStoredValue('recent')).toEqual([]);

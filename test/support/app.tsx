@@ -83,7 +83,7 @@ export async function pressButton(name: string | RegExp) {
 
 export async function selectMenuItem(name: string) {
   await pressButton('More options');
-  await pressControl('menuitem', name);
+  await pressButton(name);
 }
 
 export async function fillField(label: string, text: string) {

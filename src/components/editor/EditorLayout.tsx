@@ -1,15 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../services/RuntimeContext';
 import { spacing, useTheme } from '../../theme';
-import { useBottomInset } from '../hooks/useBottomInset';
+import KeyboardAwareView from '../KeyboardAwareView';
 import CaretBar from './CaretBar';
 import EditorHeader from './EditorHeader';
 import EditorSurface from './EditorSurface';
@@ -30,8 +25,7 @@ interface EditorLayoutProps {
 
 export default function EditorLayout({ onBack }: EditorLayoutProps): ReactNode {
   const { colors } = useTheme();
-  const { top, left, right } = useSafeAreaInsets();
-  const bottom = useBottomInset();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const isSearchOpen = useStore(useRuntime().search, search => search.isOpen);
   const windowSize = useWindowDimensions();
   const [size, setSize] = useState({
@@ -44,9 +38,7 @@ export default function EditorLayout({ onBack }: EditorLayoutProps): ReactNode {
   const hasStatusBars = hasTopBars && size.height >= MIN_HEIGHT_FOR_STATUS_BARS;
 
   return (
-    // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardAwareView
       style={[
         styles.fill,
         { paddingTop: top, paddingLeft: left, paddingRight: right },
@@ -72,7 +64,7 @@ export default function EditorLayout({ onBack }: EditorLayoutProps): ReactNode {
           <KeyRow />
         </View>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAwareView>
   );
 }
 

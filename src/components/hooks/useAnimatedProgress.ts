@@ -12,14 +12,9 @@ export function animateValue(
   toValue: number,
   onFinished?: () => void,
 ): void {
-  if (isMotionReduced.getState()) {
-    value.setValue(toValue);
-    onFinished?.();
-    return;
-  }
   Animated.timing(value, {
     toValue,
-    duration: TRANSITION_DURATION_MS,
+    duration: isMotionReduced.getState() ? 0 : TRANSITION_DURATION_MS,
     easing: Easing.out(Easing.cubic),
     useNativeDriver: services.hasNativeAnimations,
   }).start(({ finished }) => finished && onFinished?.());

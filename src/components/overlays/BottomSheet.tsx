@@ -11,7 +11,6 @@ import {
   type Palette,
 } from '../../theme';
 import { animateValue, getSlideStyle } from '../hooks/useAnimatedProgress';
-import { useBottomInset } from '../hooks/useBottomInset';
 import { useOverlay } from './OverlayContext';
 import Scrim from './Scrim';
 
@@ -36,8 +35,7 @@ export default function BottomSheet({
   const runtime = useRuntime();
   const styles = useStyles(buildStyles);
   const { progress, onDismiss } = useOverlay();
-  const { top, left, right } = useSafeAreaInsets();
-  const bottom = useBottomInset();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const [dragOffset] = useState(() => new Animated.Value(0));
   const dragGesture = usePanGesture({
     activeOffsetY: spacing.sm,

@@ -5,7 +5,6 @@ import type { DialogAction } from '../../dialogs/dialogStore';
 import { radius, spacing, useStyles, type Palette } from '../../theme';
 import Button from '../Button';
 import { getSlideStyle } from '../hooks/useAnimatedProgress';
-import { useBottomInset } from '../hooks/useBottomInset';
 import { useOverlay } from './OverlayContext';
 import OverlayTitle from './OverlayTitle';
 import Scrim from './Scrim';
@@ -25,8 +24,7 @@ export default function Dialog({
 }: DialogProps): ReactNode {
   const styles = useStyles(buildStyles);
   const { progress } = useOverlay();
-  const { top } = useSafeAreaInsets();
-  const bottom = useBottomInset();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <View
       style={[

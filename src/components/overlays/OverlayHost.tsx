@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBackButton } from '../hooks/useBackButton';
 import { usePresence } from '../hooks/usePresence';
+import KeyboardAwareView from '../KeyboardAwareView';
 import { OverlayContext } from './OverlayContext';
 
 interface OverlayHostProps<Value> {
@@ -25,9 +26,10 @@ export default function OverlayHost<Value>({
   useBackButton(isOpen, onDismiss);
   return (
     // Always mounted, so that it knows of a keyboard that appeared before the overlay did.
-    <KeyboardAvoidingView behavior="padding" style={styles.host}>
+    <KeyboardAwareView style={styles.host}>
       {shownValue !== null && (
         <View
+          collapsable={false}
           aria-hidden={!isOpen}
           onAccessibilityEscape={onDismiss}
           style={[styles.content, !isOpen && styles.closing]}
@@ -37,7 +39,7 @@ export default function OverlayHost<Value>({
           </OverlayContext>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardAwareView>
   );
 }
 

@@ -1,13 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideSnackbar } from '../../dialogs/dialogStore';
 import { useDialogs, useRuntime } from '../../services/RuntimeContext';
 import { radius, spacing, useStyles, type Palette } from '../../theme';
 import AppText from '../AppText';
 import { getSlideStyle } from '../hooks/useAnimatedProgress';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useBottomInset } from '../hooks/useBottomInset';
 import { usePresence } from '../hooks/usePresence';
+import KeyboardAwareView from '../KeyboardAwareView';
 
 const SNACKBAR_DURATION_MS = 3500;
 // Clears the tab bar, and the editor's status bar with the key row.
@@ -16,7 +17,7 @@ const BOTTOM_OFFSET = 96;
 export default function Snackbar(): ReactNode {
   const { dialogs } = useRuntime();
   const styles = useStyles(buildStyles);
-  const bottom = useBottomInset();
+  const { bottom } = useSafeAreaInsets();
   const snackbar = useDialogs(state => state.snackbar);
   const { shownValue, progress } = usePresence(snackbar);
   useAnnouncement(snackbar?.message ?? null);
@@ -28,7 +29,7 @@ export default function Snackbar(): ReactNode {
   }, [dialogs, snackbar]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.host}>
+    <KeyboardAwareView style={styles.host}>
       {shownValue && (
         <Animated.View
           role="status"
@@ -41,7 +42,7 @@ export default function Snackbar(): ReactNode {
           <AppText color="surface">{shownValue.message}</AppText>
         </Animated.View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardAwareView>
   );
 }
 

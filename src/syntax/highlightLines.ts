@@ -3,6 +3,9 @@ import { listContextLines, readLineStart } from './contextLines';
 import { isQuotedScalar, lexLines, type Token } from './lexLines';
 import type { LineSource, SyntaxSpan } from './types';
 
+const MAX_LEXED_TEXT_LENGTH = 24_000;
+const MIN_LEXED_LINE_LENGTH = 160;
+
 // The plain scalars that the YAML 1.2 core schema does not read as strings.
 const KEYWORD = /^(true|True|TRUE|false|False|FALSE|null|Null|NULL|~)$/;
 const NUMBER =
@@ -37,6 +40,17 @@ function getTokenColor(token: Token, nextToken?: Token): ColorName | null {
   }
 }
 
+/** Shortens the lines equally if together they exceed `MAX_LEXED_TEXT_LENGTH`. */
+function readLines(source: LineSource, lineNumbers: number[]): string[] {
+  const lines = lineNumbers.map(number => readLineStart(source, number));
+  const totalLength = lines.reduce((sum, line) => sum + line.length, 0);
+  if (totalLength <= MAX_LEXED_TEXT_LENGTH) return lines;
+  const maxLength = Math.floor(MAX_LEXED_TEXT_LENGTH / lines.length);
+  return lines.map(line =>
+    line.slice(0, Math.max(maxLength, MIN_LEXED_LINE_LENGTH)),
+  );
+}
+
 /** Returns the sorted spans of each line from `firstLine` to `lastLine`. Plain strings have none. */
 export function highlightLines(
   source: LineSource,
@@ -44,7 +58,7 @@ export function highlightLines(
   lastLine: number,
 ): SyntaxSpan[][] {
   const lineNumbers = listContextLines(source, firstLine, lastLine);
-  const lines = lineNumbers.map(number => readLineStart(source, number));
+  const lines = readLines(source, lineNumbers);
   const tokens = lexLines(lines);
   const spans = lines.map((): SyntaxSpan[] => []);
   tokens.forEach((token, tokenIndex) => {

@@ -2,6 +2,7 @@ import { CST, Lexer } from 'yaml';
 
 const MAX_QUOTE_REPAIRS = 8;
 const MODE_TOKENS = [CST.DOCUMENT, CST.FLOW_END, CST.SCALAR];
+const MODE_CHARACTERS = new RegExp(MODE_TOKENS.join('|'), 'g');
 const AFTER_CLOSING_QUOTE = /^[ \t]*([#,:\]}]|$)/;
 
 export interface Token {
@@ -18,14 +19,23 @@ export function isQuotedScalar({ type }: Token): boolean {
   return type === 'single-quoted-scalar' || type === 'double-quoted-scalar';
 }
 
-function readTokens(lines: string[]): Token[] {
+function readTokens(lines: string[], firstIndex: number = 0): Token[] {
   const tokens: Token[] = [];
-  let lineIndex = 0;
+  let lineIndex = firstIndex;
   let column = 0;
   let scalarType: Token['type'] = 'scalar';
   let isScalarNext = false;
-  for (const text of new Lexer().lex(lines.join('\n'))) {
-    if (!isScalarNext && MODE_TOKENS.includes(text)) {
+  // The mode tokens are control characters, which an invalid file can also contain.
+  const input = lines
+    .slice(firstIndex)
+    .join('\n')
+    .replace(MODE_CHARACTERS, '_');
+  for (const text of new Lexer().lex(input)) {
+    if (MODE_TOKENS.includes(text)) {
+      // The lexer loses the indentation of the line that ends an unclosed bracket.
+      if (text === CST.FLOW_END && lineIndex > firstIndex) {
+        return tokens.concat(readTokens(lines, lineIndex));
+      }
       isScalarNext = text === CST.SCALAR;
       continue;
     }
@@ -37,7 +47,7 @@ function readTokens(lines: string[]): Token[] {
       tokens.push({ type, text, lineIndex, column });
     }
     column += text.length;
-    while (lineIndex < lines.length - 1 && column > lines[lineIndex].length) {
+    while (column > lines[lineIndex].length) {
       column -= lines[lineIndex].length + 1;
       lineIndex++;
     }

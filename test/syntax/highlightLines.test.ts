@@ -99,3 +99,16 @@ test('keeps the colours after a very long quoted value', () => {
 test('accepts a text that ends in a control character after a block scalar header', () => {
   expect(getColors('a: | \x1f')).toMatchObject({ a: 'syntaxKey' });
 });
+
+test('keeps the colours after an unclosed bracket', () => {
+  expect(getColors('a:\n  b: [\n  c: 1\n  d: 2', 3)).toEqual({
+    c: 'syntaxKey',
+    1: 'syntaxNumber',
+  });
+});
+
+test('colours less of each line in a range of many very long lines', () => {
+  const source = createLineSource(Array(100).fill(`- [${'1,'.repeat(900)}1]`));
+  const lastSpan = highlightLines(source, 1, 100)[99].at(-1);
+  expect(lastSpan.end).toBe(240);
+});

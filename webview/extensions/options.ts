@@ -5,6 +5,7 @@ import {
 } from '@codemirror/state';
 import { EditorView, highlightActiveLine } from '@codemirror/view';
 import type { PageOptions } from '../../src/editor/protocol';
+import { createLineWrapping } from './lineWrapping';
 import { syntaxHighlighting } from './syntaxHighlighting';
 
 const optionsCompartment = new Compartment();
@@ -21,7 +22,7 @@ function formatStyle({ colors, fontSize, isDark }: PageOptions): string {
 function listExtensions(options: PageOptions): Extension {
   return [
     EditorView.editorAttributes.of({ style: formatStyle(options) }),
-    options.lineWrap ? EditorView.lineWrapping : [],
+    options.lineWrap ? createLineWrapping(options.fontSize) : [],
     options.syntaxHighlight ? syntaxHighlighting : [],
     // VoiceOver loses its position when the caret's line is redrawn.
     options.isScreenReaderEnabled ? [] : highlightActiveLine(),

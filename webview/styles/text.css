@@ -20,11 +20,15 @@
   background-size: max(0px, var(--indentation, 0px) - 0.5ch) 100%;
 }
 
-/* The hanging indent leaves at least two fifths of the width for the text. */
+/* The limit leaves room for the text of a deeply indented line. */
 #editor .cm-lineWrapping .cm-line {
   --hangingIndent: min(var(--indentation, 0px) + 2ch, 45vw);
   padding-left: calc(var(--hangingIndent) + 1px);
   text-indent: calc(-1 * var(--hangingIndent));
+}
+
+.no-wrap {
+  white-space: pre;
 }
 
 #editor .cm-activeLine {

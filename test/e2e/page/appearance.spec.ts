@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { darkPalette, lightPalette } from '../../../src/theme/colors';
-import { generateMap, LOADED_VERSION, test } from './pageHost';
+import { DEFAULT_OPTIONS, generateMap, LOADED_VERSION, test } from './pageHost';
 
 const MARKERS = {
   type: 'setMarkers',
@@ -74,6 +74,13 @@ test('wraps a long line with a hanging indent', async ({ host }) => {
   const valueBox = await host.content.getByText('word').boundingBox();
   expect(valueBox.height).toBeGreaterThan(2 * keyBox.height);
   expect(valueBox.x).toBeGreaterThan(keyBox.x);
+});
+
+test('starts a long first word beside its line number', async ({ host }) => {
+  await host.loadDocument(`    ${'x'.repeat(60)}: 1`, { lineWrap: true });
+  const lineBox = await host.lines.boundingBox();
+  const keyBox = await host.content.getByText('xxx').boundingBox();
+  expect(keyBox.y - lineBox.y).toBeLessThan(DEFAULT_OPTIONS.fontSize);
 });
 
 test('marks tabs and non-breaking spaces', async ({ host, page }) => {

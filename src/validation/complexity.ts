@@ -1,6 +1,7 @@
 import { CST } from 'yaml';
 import type { Finding } from './finding';
 import { MAX_NESTING_DEPTH, MAX_NODE_COUNT } from './limits';
+import { createNodeCounter, exceedsNodeLimit } from './nodeCount';
 
 export const TOO_COMPLEX_CODE = 'tooComplex';
 
@@ -30,50 +31,19 @@ type ComplexityCheck = (
   offset: number,
 ) => ComplexityError | undefined;
 
+/** When a document reaches this many nodes, the rest is counted before the parser continues. */
+const LOOKAHEAD_NODE_COUNT = 10_000;
+
 /**
- * Returns a function to call after the parser has consumed each lexeme. It
- * returns a ComplexityError as soon as a document exceeds a limit. Nodes are
- * counted by their indicators, so that empty keys and values count too.
+ * Returns a function to call after the parser has consumed each lexeme of
+ * `text`. It returns a ComplexityError as soon as a document exceeds a limit.
  */
 export function createComplexityCheck(
+  text: string,
   stack: readonly CST.Token[],
 ): ComplexityCheck {
-  let nodeCount = 1;
-  let isScalarNext = false;
-  let flowEntryNodeCount = 0;
-
-  function isInFlowMap(): boolean {
-    const top = stack[stack.length - 1];
-    return top?.type === 'flow-collection' && top.start.source === '{';
-  }
-
-  function countNodes(type: CST.TokenType | null): void {
-    if (type === 'space' || type === 'newline' || type === 'comment') return;
-    if (type !== 'flow-seq-end' && type !== 'flow-map-end') {
-      nodeCount += flowEntryNodeCount;
-    }
-    flowEntryNodeCount = 0;
-    switch (type) {
-      case 'doc-start':
-      case 'doc-end':
-        nodeCount = 1;
-        break;
-      case 'seq-item-ind':
-      case 'explicit-key-ind':
-        nodeCount += 1;
-        break;
-      case 'map-value-ind':
-        nodeCount += isInFlowMap() ? 0 : 2;
-        break;
-      case 'flow-seq-start':
-      case 'flow-map-start':
-      case 'comma':
-        flowEntryNodeCount = isInFlowMap() ? 2 : 1;
-        break;
-      default:
-        isScalarNext = type === 'scalar';
-    }
-  }
+  const countNodes = createNodeCounter();
+  let hasLookedAhead = false;
 
   /** The stack holds the document, the open collections and at most one scalar. */
   function getNestingDepth(): number {
@@ -81,11 +51,16 @@ export function createComplexityCheck(
   }
 
   return (lexeme, offset) => {
-    if (isScalarNext) isScalarNext = false;
-    else countNodes(CST.tokenType(lexeme));
+    const nodeCount = countNodes(lexeme);
+    const shouldLookAhead =
+      !hasLookedAhead && nodeCount >= LOOKAHEAD_NODE_COUNT;
+    if (shouldLookAhead) hasLookedAhead = true;
 
-    if (nodeCount > MAX_NODE_COUNT) {
-      return new ComplexityError('nodeCount', offset);
+    if (
+      nodeCount > MAX_NODE_COUNT ||
+      (shouldLookAhead && exceedsNodeLimit(text))
+    ) {
+      return new ComplexityError('nodeCount', 0);
     }
     if (
       stack.length > MAX_NESTING_DEPTH &&

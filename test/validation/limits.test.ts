@@ -28,8 +28,13 @@ describe.each([
   });
 });
 
-test('more than 500,000 nodes are too complex, even if they are empty', () => {
-  expectTooComplex('-\n'.repeat(500_000), /too complex to check.*500,000/);
+describe('more than 500,000 nodes are too complex', () => {
+  test.each([
+    ['empty list items', '-\n'.repeat(500_000)],
+    ['keys without values', `{${'a,'.repeat(250_000)}}`],
+  ])('%s', (_, text) => {
+    expectTooComplex(text, /too complex to check.*500,000/);
+  });
 });
 
 test('the limit replaces the diagnostics of other documents', () => {

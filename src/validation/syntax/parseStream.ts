@@ -30,7 +30,7 @@ function parseTokens(text: string): {
   limitError?: ComplexityError;
 } {
   const parser = new Parser();
-  const checkComplexity = createComplexityCheck(parser.stack);
+  const checkComplexity = createComplexityCheck(text, parser.stack);
   const tokens: CST.Token[] = [];
   let limitError: ComplexityError | undefined;
   for (const lexeme of new Lexer().lex(text)) {

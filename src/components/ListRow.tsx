@@ -16,10 +16,15 @@ export default function ListRow({
   label,
   icon,
   accessory,
+  style,
   ...touchableProps
 }: ListRowProps): ReactNode {
   return (
-    <Touchable aria-label={label} style={styles.row} {...touchableProps}>
+    <Touchable
+      aria-label={label}
+      style={[styles.row, style]}
+      {...touchableProps}
+    >
       {icon && <Icon name={icon} color="onSurfaceVariant" size={20} />}
       <AppText variant="item" style={styles.label}>
         {label}

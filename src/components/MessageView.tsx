@@ -1,9 +1,16 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { spacing, type Tone } from '../theme';
 import AppText from './AppText';
 import type { GlyphName } from './Icon';
 import IconBadge from './IconBadge';
+
+const MIN_HEIGHT_FOR_BADGE = 480;
 
 interface MessageViewProps {
   icon: GlyphName;
@@ -22,12 +29,13 @@ export default function MessageView({
   message,
   children,
 }: MessageViewProps): ReactNode {
+  const hasBadge = useWindowDimensions().height >= MIN_HEIGHT_FOR_BADGE;
   return (
     <ScrollView
       contentContainerStyle={styles.content}
       alwaysBounceVertical={false}
     >
-      <IconBadge icon={icon} tone={tone} size="large" />
+      {hasBadge && <IconBadge icon={icon} tone={tone} size="large" />}
       <View style={styles.group}>
         {title && (
           <AppText role="heading" variant="dialogTitle" style={styles.centered}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { openOverlay } from '../../dialogs/dialogStore';
 import { useRuntime, useSession } from '../../services/RuntimeContext';
 import { formatKeyPath } from '../../text/formatKeyPath';
@@ -13,14 +13,24 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 
+const AVERAGE_CHARACTER_WIDTH = 6;
+/** The width of the icon, the padding and the position, in characters. */
+const RESERVED_CHARACTER_COUNT = 25;
+
 interface CaretBarProps {
-  isWide: boolean;
+  width: number;
 }
 
-function KeyPathButton({ isWide }: CaretBarProps): ReactNode {
+function KeyPathButton({ width }: CaretBarProps): ReactNode {
   const { dialogs } = useRuntime();
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    MAX_BAR_FONT_SCALE,
+  );
+  const maxLength =
+    width / (AVERAGE_CHARACTER_WIDTH * fontScale) - RESERVED_CHARACTER_COUNT;
   const label =
-    useSession(session => formatKeyPath(session.keyPath, isWide ? 72 : 36)) ||
+    useSession(session => formatKeyPath(session.keyPath, maxLength)) ||
     'Outline';
   return (
     <Touchable
@@ -66,11 +76,11 @@ function PositionButton(): ReactNode {
 }
 
 /** The editor's status bar: the caret's key path and position. */
-export default function CaretBar({ isWide }: CaretBarProps): ReactNode {
+export default function CaretBar({ width }: CaretBarProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.bar, { borderTopColor: colors.outlineVariant }]}>
-      <KeyPathButton isWide={isWide} />
+      <KeyPathButton width={width} />
       <PositionButton />
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SyntaxSpan } from '../../syntax/types';
 import { radius, spacing, TONE_COLORS, useTheme, type Tone } from '../../theme';
 import AppText from '../AppText';
@@ -22,6 +22,8 @@ interface CodeBlockProps {
 interface CodeRowProps extends CodeLine {
   digitCount: number;
 }
+
+const MAX_CONTEXT_ROW_COUNT = 2;
 
 const CHANGE_STYLES = {
   removed: { sign: ' -', tone: 'error' },
@@ -50,12 +52,17 @@ function CodeRow({
       <AppText variant="code" color={content} style={styles.gutter}>
         {String(lineNumber).padStart(digitCount) + sign}
       </AppText>
-      <CodeText text={text} spans={spans} />
+      <CodeText
+        text={text}
+        spans={spans}
+        numberOfLines={tone ? undefined : MAX_CONTEXT_ROW_COUNT}
+        style={styles.code}
+      />
     </View>
   );
 }
 
-/** Numbered lines of YAML that scroll sideways. */
+/** Numbered lines of YAML. They wrap, so that the end of a marked line is in view. */
 export default function CodeBlock({ lines }: CodeBlockProps): ReactNode {
   const { colors } = useTheme();
   const digitCount = Math.max(
@@ -63,12 +70,7 @@ export default function CodeBlock({ lines }: CodeBlockProps): ReactNode {
     ...lines.map(line => String(line.lineNumber).length),
   );
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      style={[styles.block, { backgroundColor: colors.background }]}
-      contentContainerStyle={styles.rows}
-    >
+    <View style={[styles.block, { backgroundColor: colors.background }]}>
       {lines.map(line => (
         <CodeRow
           key={`${line.change}${line.lineNumber}`}
@@ -76,13 +78,13 @@ export default function CodeBlock({ lines }: CodeBlockProps): ReactNode {
           digitCount={digitCount}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { flexGrow: 0, borderRadius: radius.field },
-  rows: { flexGrow: 1, flexDirection: 'column', paddingVertical: spacing.sm },
+  block: { paddingVertical: spacing.sm, borderRadius: radius.field },
+  code: { flex: 1, textAlign: 'left' },
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
   gutter: { fontSize: 13 },
 });

@@ -9,15 +9,10 @@ import CaretBar from './CaretBar';
 import EditorHeader from './EditorHeader';
 import EditorSurface from './EditorSurface';
 import EditorToolbar from './EditorToolbar';
+import { getBarLayout } from './getBarLayout';
 import KeyRow from './keyRow/KeyRow';
 import OfflineBanner from './OfflineBanner';
 import SearchPanel from './SearchPanel';
-
-/** From this width, the header and the toolbar share a row. */
-const MIN_WIDE_WIDTH = 600;
-// Below these heights, which a keyboard causes, bars are hidden to leave room for the text.
-const MIN_HEIGHT_FOR_STATUS_BARS = 320;
-const MIN_HEIGHT_FOR_BARS_WITH_SEARCH = 500;
 
 interface EditorLayoutProps {
   onBack: () => void;
@@ -32,10 +27,10 @@ export default function EditorLayout({ onBack }: EditorLayoutProps): ReactNode {
     width: windowSize.width,
     height: windowSize.height,
   });
-  const isWide = size.width >= MIN_WIDE_WIDTH;
-  const hasTopBars =
-    !isSearchOpen || size.height >= MIN_HEIGHT_FOR_BARS_WITH_SEARCH;
-  const hasStatusBars = hasTopBars && size.height >= MIN_HEIGHT_FOR_STATUS_BARS;
+  const { isWide, hasHeader, hasToolbar, hasStatusBars } = getBarLayout(
+    size,
+    isSearchOpen,
+  );
 
   return (
     <KeyboardAwareView
@@ -49,9 +44,11 @@ export default function EditorLayout({ onBack }: EditorLayoutProps): ReactNode {
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       >
         {hasStatusBars && <OfflineBanner />}
-        {hasTopBars && (
+        {hasToolbar && (
           <View style={[styles.topBars, isWide && styles.wideTopBars]}>
-            <EditorHeader onBack={onBack} style={isWide && styles.fill} />
+            {hasHeader && (
+              <EditorHeader onBack={onBack} style={isWide && styles.fill} />
+            )}
             <EditorToolbar />
           </View>
         )}
@@ -60,7 +57,7 @@ export default function EditorLayout({ onBack }: EditorLayoutProps): ReactNode {
         <View
           style={{ paddingBottom: bottom, backgroundColor: colors.surface }}
         >
-          {hasStatusBars && <CaretBar isWide={isWide} />}
+          {hasStatusBars && <CaretBar width={size.width} />}
           <KeyRow />
         </View>
       </View>

@@ -89,6 +89,7 @@ const buildStyles = (colors: Palette) =>
   StyleSheet.create({
     surface: {
       flex: 1,
+      minHeight: 72,
       borderTopLeftRadius: radius.card,
       borderTopRightRadius: radius.card,
       backgroundColor: colors.surface,

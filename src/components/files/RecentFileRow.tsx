@@ -1,6 +1,6 @@
 import moment from 'moment';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { openRecentFile } from '../../editor/open/openDocument';
@@ -14,6 +14,7 @@ import { useIsSlow } from '../hooks/useIsSlow';
 import IconBadge from '../IconBadge';
 import SwipeToRemove from './SwipeToRemove';
 
+const MIN_LOCATION_WIDTH = 72;
 const ACCESSIBILITY_ACTIONS = [
   { name: 'activate' },
   { name: 'remove', label: 'Remove' },
@@ -30,6 +31,7 @@ export default function RecentFileRow({
 }: RecentFileRowProps): ReactNode {
   const runtime = useRuntime();
   const styles = useStyles(buildStyles);
+  const { fontScale } = useWindowDimensions();
   const { uri, displayName, lastOpenedAt } = entry;
   const isOpening = useIsSlow(
     useStore(runtime.opening, ({ request }) => request?.source === uri),
@@ -71,7 +73,10 @@ export default function RecentFileRow({
               color="onSurfaceVariant"
               numberOfLines={1}
               ellipsizeMode="head"
-              style={styles.location}
+              style={[
+                styles.location,
+                { flexBasis: MIN_LOCATION_WIDTH * fontScale },
+              ]}
             >
               {location}
             </AppText>
@@ -102,5 +107,5 @@ const buildStyles = (colors: Palette) =>
     // A right-to-left name stays beside the icon.
     name: { textAlign: 'left' },
     details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-    location: { flexGrow: 1, flexBasis: 64, textAlign: 'left' },
+    location: { flexGrow: 1, textAlign: 'left' },
   });

@@ -53,6 +53,7 @@ export default function Menu({ label, items }: MenuProps): ReactNode {
               role="menuitem"
               label={item.label}
               icon={item.icon}
+              style={styles.item}
               onPress={() => {
                 onDismiss();
                 item.onSelect();
@@ -67,6 +68,7 @@ export default function Menu({ label, items }: MenuProps): ReactNode {
 
 const buildStyles = (colors: Palette) =>
   StyleSheet.create({
+    item: { minHeight: MIN_TOUCH_SIZE },
     menu: {
       flexShrink: 1,
       alignSelf: 'flex-end',

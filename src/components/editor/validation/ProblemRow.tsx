@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Problem } from '../../../editor/diagnostics/diagnosticActions';
 import {
   MIN_TOUCH_SIZE,
@@ -43,12 +43,12 @@ export default function ProblemRow({
       ]}
     >
       <Icon name={SEVERITY_ICONS[severity]} color={severity} size={20} />
-      <AppText variant="label" style={styles.title}>
-        {title}
-      </AppText>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {`Ln ${line}, Col ${col}`}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText variant="label">{title}</AppText>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {`Ln ${line}, Col ${col}`}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
@@ -63,5 +63,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.field,
   },
-  title: { flex: 1 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

@@ -17,6 +17,7 @@ import { setMarkers } from './extensions/diagnosticMarkers';
 import { createHostReporter, reportCaret } from './extensions/hostReporter';
 import { createKeyBindings } from './extensions/keyBindings';
 import { configureOptions, reconfigureOptions } from './extensions/options';
+import { createPinchGesture } from './extensions/pinchGesture';
 import { scrollToSelection } from './extensions/scrolling';
 import { setSearch } from './extensions/searchHighlights';
 import { getOffset } from './positions';
@@ -44,6 +45,7 @@ export function createMessageHandler(
   const extensions = [
     baseExtensions,
     createKeyBindings(postMessage),
+    createPinchGesture(postMessage),
     createHostReporter(sync, postMessage),
   ];
   let currentView: EditorView | null = null;

@@ -70,7 +70,7 @@ export type EditorCommand =
 export type ChangeKind = 'typing' | 'command';
 
 /** A hardware key or system gesture that the host handles. */
-export type Shortcut = 'undo' | 'redo' | 'save' | 'search';
+export type Shortcut = 'undo' | 'redo' | 'save' | 'search' | 'goToLine';
 
 /** A computation on the page's current text, run in its worker. */
 export type WorkerTask =
@@ -141,6 +141,8 @@ export type PageMessage =
     }
   | { type: 'focusChanged'; hasFocus: boolean }
   | { type: 'shortcutPressed'; shortcut: Shortcut }
+  // `stepCount` is negative when the fingers move together.
+  | { type: 'pinched'; stepCount: number }
   | { type: 'sizeLimitExceeded' }
   | {
       type: 'taskFinished';

@@ -66,3 +66,10 @@ export function updateSettings(
 ): void {
   store.setValue({ ...store.getState(), ...changes });
 }
+
+export function stepFontSize(store: SettingsStore, stepCount: number): void {
+  const fontSize = store.getState().fontSize + stepCount;
+  updateSettings(store, {
+    fontSize: Math.min(Math.max(fontSize, MIN_FONT_SIZE), MAX_FONT_SIZE),
+  });
+}

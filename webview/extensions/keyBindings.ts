@@ -23,6 +23,7 @@ export function createKeyBindings(postMessage: PostMessage): Extension {
       { key: 'Mod-y', run: () => forwardShortcut('redo') },
       { key: 'Mod-s', run: () => forwardShortcut('save') },
       { key: 'Mod-f', run: () => forwardShortcut('search') },
+      { key: 'Mod-g', run: () => forwardShortcut('goToLine') },
       { key: 'Enter', run: insertLineBreak, shift: insertLineBreak },
       { key: 'Tab', run: insertSoftTab, shift: editorCommands.outdent },
       { key: 'Mod-]', run: editorCommands.indent },

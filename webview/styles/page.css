@@ -21,6 +21,8 @@ body {
 }
 
 #editor .cm-scroller {
+  /* A pinch changes the font size, and must not zoom the page. */
+  touch-action: pan-x pan-y;
   font-family: 'JetBrains Mono', monospace;
   font-variant-ligatures: none;
   line-height: 1.57;

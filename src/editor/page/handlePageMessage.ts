@@ -1,4 +1,5 @@
-import { showNotice } from '../../dialogs/dialogStore';
+import { openOverlay, showNotice } from '../../dialogs/dialogStore';
+import { stepFontSize } from '../../settings/settings';
 import { sendMarkers } from '../diagnostics/diagnosticActions';
 import type { EditorContext } from '../editorContext';
 import type { MessageOfType, PageMessage, Shortcut } from '../protocol';
@@ -12,6 +13,7 @@ const SHORTCUT_ACTIONS: Record<Shortcut, (context: EditorContext) => void> = {
   redo: redoEdit,
   save: context => void requestSave(context, 'save'),
   search: openSearch,
+  goToLine: ({ dialogs }) => openOverlay(dialogs, 'goToLine'),
 };
 
 function handleTextChanged(
@@ -61,6 +63,9 @@ export function handlePageMessage(context: EditorContext, data: string): void {
       break;
     case 'shortcutPressed':
       SHORTCUT_ACTIONS[message.shortcut](context);
+      break;
+    case 'pinched':
+      stepFontSize(context.settings, message.stepCount);
       break;
     case 'sizeLimitExceeded':
       void showNotice(dialogs, EDIT_TOO_LARGE_NOTICE);

@@ -1,5 +1,6 @@
 import { checkNodes } from './checkNodes';
 import { ComplexityError } from './complexity';
+import { findCodeFences } from './errors/codeFence';
 import { findControlCharacters } from './errors/controlCharacters';
 import { findDirectiveErrors } from './errors/directives';
 import type { Finding, Findings } from './finding';
@@ -19,6 +20,9 @@ export interface SegmentResult extends Findings {
 const MAX_REPARSED_LENGTH = 256 * 1024;
 
 function checkInvalidText(text: string, stream: ParsedStream): Findings {
+  const codeFences = findCodeFences(text);
+  if (codeFences.length > 0) return { errors: codeFences, warnings: [] };
+
   const { tokens, firstError } = stream;
   const diagnosis = diagnoseSyntax(text, {
     origin: TEXT_START,

@@ -75,6 +75,7 @@ export function showDialog<Label extends string>(
     store.setState(({ dialogQueue }) => ({
       dialogQueue: [...dialogQueue, dialog],
       overlay: null,
+      snackbar: null,
     }));
   });
 }
@@ -90,7 +91,7 @@ export async function showNotice(
 }
 
 export function openOverlay(store: DialogStore, overlay: OverlayName): void {
-  store.setState({ overlay });
+  store.setState({ overlay, snackbar: null });
 }
 
 export function closeOverlay(store: DialogStore): void {

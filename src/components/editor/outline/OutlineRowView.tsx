@@ -13,8 +13,9 @@ import AppText from '../../AppText';
 import Icon from '../../Icon';
 import Touchable from '../../Touchable';
 
-const INDENT_WIDTH = spacing.lg;
-const MAX_INDENTED_DEPTH = 8;
+const FULL_INDENT_LEVEL_COUNT = 3;
+const NARROW_INDENT = 6;
+const MAX_INDENT = 160;
 const MAX_PATH_LENGTH = 48;
 
 interface OutlineRowViewProps {
@@ -23,6 +24,14 @@ interface OutlineRowViewProps {
   isMatch: boolean;
   onSelect: () => void;
   onToggle: () => void;
+}
+
+/** Deep levels get a narrower step, which leaves room for their labels. */
+function getIndent(depth: number): number {
+  const fullLevelCount = Math.min(depth, FULL_INDENT_LEVEL_COUNT);
+  const width =
+    fullLevelCount * spacing.lg + (depth - fullLevelCount) * NARROW_INDENT;
+  return Math.min(spacing.xxl + width, MAX_INDENT);
 }
 
 /** Keeps the first segment, which tells the documents of a file apart. */
@@ -45,9 +54,7 @@ export default function OutlineRowView({
   const { label, detail, path, line, isExpanded } = row;
   const isDocument = row.kind === 'document';
   const isFlush = isMatch || (isDocument && !row.isExpandable);
-  const indent = isFlush
-    ? spacing.md
-    : Math.min(row.depth, MAX_INDENTED_DEPTH) * INDENT_WIDTH + spacing.xxl;
+  const indent = isFlush ? spacing.md : getIndent(row.depth);
   return (
     <View style={[styles.row, row.isCurrent && styles.current]}>
       <Touchable

@@ -6,7 +6,7 @@ const APOSTROPHE = {
   code: 'unescapedApostrophe',
   title: 'Apostrophe inside quotes',
   message:
-    "The apostrophe ends the quoted text too early. Double the apostrophe ('') to keep it in the text.",
+    'The apostrophe ends the quoted text too early. Double the apostrophe to keep it in the text.',
 };
 const DOUBLE_QUOTE = {
   code: 'unescapedQuote',

@@ -82,6 +82,7 @@ export default function AppNavigator(): ReactNode {
     <NavigationContainer
       ref={navigation}
       theme={theme}
+      documentTitle={{ enabled: false }}
       // A document is already open after Android has recreated the activity.
       initialState={session.getState().isOpen ? EDITOR_STATE : undefined}
       onReady={showOpenDocument}

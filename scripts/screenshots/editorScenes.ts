@@ -28,7 +28,7 @@ async function searchSample(
 function createSettingsScene(name: string, settings: object): Scene {
   return {
     name,
-    async runSteps(app) {
+    runSteps: async app => {
       await app.storeValue('settings', settings);
       await app.launchApp();
       await app.openFile('automations.yaml');
@@ -45,14 +45,14 @@ export const editorScenes: Scene[] = [
   {
     name: 'editor-failed',
     query: '?page=terminate',
-    async runSteps(app) {
+    runSteps: async app => {
       await app.pickFile('deploy.yml');
       await app.getButton('Retry').waitFor();
     },
   },
   {
     name: 'editor-untitled',
-    async runSteps(app) {
+    runSteps: async app => {
       await app.pressButton('New file');
       await app.editor.waitFor();
     },
@@ -60,7 +60,7 @@ export const editorScenes: Scene[] = [
   {
     name: 'editor-clean',
     layouts: SCREEN_LAYOUTS,
-    async runSteps(app) {
+    runSteps: async app => {
       await openSample(app);
       await app.moveToLineEnd('image');
       await app.pressButton('Hide keyboard');
@@ -69,14 +69,14 @@ export const editorScenes: Scene[] = [
   { name: 'editor-typing', layouts: TYPING_LAYOUTS, runSteps: editSample },
   {
     name: 'editor-errors',
-    async runSteps(app) {
+    runSteps: async app => {
       await app.openFile('config.yml');
       await app.getButton(/^Error at line/).waitFor();
     },
   },
   {
     name: 'editor-checking',
-    async runSteps(app) {
+    runSteps: async app => {
       await app.openFile(
         'inventory-of-every-warehouse.yaml',
         '- {sku: A1, count: 4}\n'.repeat(90_000),
@@ -87,14 +87,14 @@ export const editorScenes: Scene[] = [
   {
     name: 'editor-saving',
     query: '?delay=2000',
-    async runSteps(app) {
+    runSteps: async app => {
       await editSample(app);
       await app.pressButton('Save');
     },
   },
   {
     name: 'editor-saved',
-    async runSteps(app) {
+    runSteps: async app => {
       await editSample(app);
       await app.saveFile();
     },
@@ -102,7 +102,7 @@ export const editorScenes: Scene[] = [
   {
     name: 'editor-menu',
     layouts: SCREEN_LAYOUTS,
-    async runSteps(app) {
+    runSteps: async app => {
       await openSample(app);
       await app.pressButton('More options');
     },
@@ -110,7 +110,7 @@ export const editorScenes: Scene[] = [
   {
     name: 'editor-offline-banner',
     layouts: SCREEN_LAYOUTS,
-    async runSteps(app) {
+    runSteps: async app => {
       await editSample(app);
       await app.page.context().setOffline(true);
     },
@@ -123,7 +123,7 @@ export const editorScenes: Scene[] = [
   {
     name: 'search-matches',
     layouts: TYPING_LAYOUTS,
-    async runSteps(app) {
+    runSteps: async app => {
       await searchSample(app, '80', '8080');
       await app.page.getByText('1 of 3').waitFor();
       await app.pressButton('Next');
@@ -133,7 +133,7 @@ export const editorScenes: Scene[] = [
   { name: 'search-no-matches', runSteps: app => searchSample(app, 'ingress') },
   {
     name: 'search-replaced',
-    async runSteps(app) {
+    runSteps: async app => {
       await searchSample(app, '80', '8080');
       await app.pressButton('Replace all');
     },

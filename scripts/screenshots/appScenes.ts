@@ -72,7 +72,7 @@ export const appScenes: Scene[] = [
   },
   {
     name: 'files-row-swiped',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await showRecentFiles(app, RECENT_PATHS);
       await app.dragSideways(app.getRecentRow('automations.yaml'), -124);
     },
@@ -80,21 +80,21 @@ export const appScenes: Scene[] = [
   {
     name: 'files-opening',
     query: '?delay=60000',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await showRecentFiles(app, RECENT_PATHS);
       await app.getRecentRow('deploy.yml').click();
     },
   },
   {
     name: 'files-clear-history',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await showRecentFiles(app, RECENT_PATHS);
       await app.pressButton('Clear history');
     },
   },
   {
     name: 'files-unavailable',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await showRecentFiles(app, RECENT_PATHS);
       await app.getRecentRow('openapi.yaml').click();
     },
@@ -120,7 +120,7 @@ export const appScenes: Scene[] = [
   },
   {
     name: 'settings-clear-recent',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await showRecentFiles(app, RECENT_PATHS);
       await app.selectTab('Settings');
       await app.pressButton('Clear recent files');
@@ -129,7 +129,7 @@ export const appScenes: Scene[] = [
   { name: 'settings-about', layouts: SCREEN_LAYOUTS, runSteps: showAbout },
   {
     name: 'settings-notices',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await showAbout(app);
       await app.pressButton('Open-source notices');
       await app.getButton(/^@/).nth(2).click();
@@ -143,7 +143,7 @@ export const appScenes: Scene[] = [
   {
     name: 'offline-retrying',
     query: '?delay=60000',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await app.page.context().setOffline(true);
       await app.pressButton('Retry');
     },

@@ -28,7 +28,7 @@ async function searchSample(
 function createSettingsScene(name: string, settings: object): Scene {
   return {
     name,
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await app.storeValue('settings', settings);
       await app.launchApp();
       await app.openFile('automations.yaml');
@@ -45,14 +45,14 @@ export const editorScenes: Scene[] = [
   {
     name: 'editor-failed',
     query: '?page=terminate',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await app.pickFile('deploy.yml');
       await app.getButton('Retry').waitFor();
     },
   },
   {
     name: 'editor-untitled',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await app.pressButton('New file');
       await app.editor.waitFor();
     },
@@ -60,7 +60,7 @@ export const editorScenes: Scene[] = [
   {
     name: 'editor-clean',
     layouts: SCREEN_LAYOUTS,
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await openSample(app);
       await app.moveToLineEnd('image');
       await app.pressButton('Hide keyboard');
@@ -69,14 +69,14 @@ export const editorScenes: Scene[] = [
   { name: 'editor-typing', layouts: TYPING_LAYOUTS, runSteps: editSample },
   {
     name: 'editor-errors',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await app.openFile('config.yml');
       await app.getButton(/^Error at line/).waitFor();
     },
   },
   {
     name: 'editor-checking',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await app.openFile(
         'inventory-of-every-warehouse.yaml',
         '- {sku: A1, count: 4}\n'.repeat(90_000),
@@ -87,14 +87,14 @@ export const editorScenes: Scene[] = [
   {
     name: 'editor-saving',
     query: '?delay=2000',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await editSample(app);
       await app.pressButton('Save');
     },
   },
   {
     name: 'editor-saved',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await editSample(app);
       await app.saveFile();
     },
@@ -102,7 +102,7 @@ export const editorScenes: Scene[] = [
   {
     name: 'editor-menu',
     layouts: SCREEN_LAYOUTS,
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await openSample(app);
       await app.pressButton('More options');
     },
@@ -110,7 +110,7 @@ export const editorScenes: Scene[] = [
   {
     name: 'editor-offline-banner',
     layouts: SCREEN_LAYOUTS,
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await editSample(app);
       await app.page.context().setOffline(true);
     },
@@ -123,7 +123,7 @@ export const editorScenes: Scene[] = [
   {
     name: 'search-matches',
     layouts: TYPING_LAYOUTS,
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await searchSample(app, '80', '8080');
       await app.page.getByText('1 of 3').waitFor();
       await app.pressButton('Next');
@@ -133,7 +133,7 @@ export const editorScenes: Scene[] = [
   { name: 'search-no-matches', runSteps: app => searchSample(app, 'ingress') },
   {
     name: 'search-replaced',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await searchSample(app, '80', '8080');
       await app.pressButton('Replace all');
     },

@@ -64,14 +64,14 @@ export const overlayScenes: Scene[] = [
   {
     name: 'go-to-line',
     layouts: TYPING_LAYOUTS,
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await openSample(app);
       await app.selectMenuItem('Go to line');
     },
   },
   {
     name: 'go-to-line-error',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await openSample(app);
       await app.goToLine(60);
     },
@@ -90,7 +90,7 @@ export const overlayScenes: Scene[] = [
   {
     name: 'save-changed-outside',
     layouts: SCREEN_LAYOUTS,
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await editSample(app);
       await app.writeFile('deploy.yml', 'kind: Service\n');
       await app.pressButton('Save');
@@ -98,7 +98,7 @@ export const overlayScenes: Scene[] = [
   },
   {
     name: 'save-file-deleted',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await editSample(app);
       await app.deleteFile('deploy.yml');
       await app.pressButton('Save');
@@ -118,7 +118,7 @@ export const overlayScenes: Scene[] = [
   {
     name: 'review',
     layouts: SCREEN_LAYOUTS,
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await editSample(app);
       await app.typeAtLineEnd('containerPort', '80');
       await app.selectMenuItem('Review changes');
@@ -126,7 +126,7 @@ export const overlayScenes: Scene[] = [
   },
   {
     name: 'review-no-changes',
-    runSteps: async app => {
+    async runSteps(app: PreviewDriver): Promise<void> {
       await openSample(app);
       await app.selectMenuItem('Review changes');
     },

@@ -4,30 +4,33 @@ import {
   cursorCharRight,
   cursorLineDown,
   cursorLineUp,
-  indentLess,
-  indentMore,
-  moveLineDown,
-  moveLineUp,
   selectAll,
   toggleLineComment,
 } from '@codemirror/commands';
 import { getIndentUnit } from '@codemirror/language';
 import type { StateCommand } from '@codemirror/state';
-import type { Command } from '@codemirror/view';
+import type { Command, EditorView } from '@codemirror/view';
 import type { EditorCommand } from '../src/editor/protocol';
+import { listAncestorLines } from '../src/syntax/contextLines';
 import { getNextIndentation } from '../src/syntax/getNextIndentation';
-import { getIndentation } from '../src/syntax/lineLevels';
+import { getContentColumn, getIndentation } from '../src/syntax/lineLevels';
 import { createTextLineSource } from './createTextLineSource';
+import {
+  includeFoldedLines,
+  indentLines,
+  moveLines,
+  outdentLines,
+} from './lineCommands';
 
 type CommandTarget = Parameters<StateCommand>[0];
 
 export const editorCommands: Record<EditorCommand, Command> = {
-  indent: indentMore,
-  outdent: indentLess,
-  toggleComment: toggleLineComment,
-  duplicateLine: copyLineDown,
-  moveLineUp,
-  moveLineDown,
+  indent: indentLines,
+  outdent: outdentLines,
+  toggleComment: includeFoldedLines(toggleLineComment),
+  duplicateLine: includeFoldedLines(copyLineDown),
+  moveLineUp: view => moveLines(view, 'up'),
+  moveLineDown: view => moveLines(view, 'down'),
   moveCaretLeft: cursorCharLeft,
   moveCaretRight: cursorCharRight,
   moveCaretUp: cursorLineUp,
@@ -59,12 +62,20 @@ export function insertLineBreak(target: CommandTarget): boolean {
   const { from, to } = selection.main;
   const line = doc.lineAt(from);
   const column = from - line.from;
-  const indentation = getNextIndentation(
-    createTextLineSource(doc),
-    line.number,
-    column,
-    getIndentUnit(target.state),
-  );
+  const contentColumn = getContentColumn(line.text);
+  // The content of an item that is moved below its dash keeps its column.
+  const isAfterDash =
+    column > getIndentation(line.text) &&
+    column <= contentColumn &&
+    contentColumn < line.length;
+  const indentation = isAfterDash
+    ? contentColumn
+    : getNextIndentation(
+        createTextLineSource(doc),
+        line.number,
+        column,
+        getIndentUnit(target.state),
+      );
   // Spaces after the caret would misalign the moved text, unless they are its indentation.
   const endLine = doc.lineAt(to);
   const spaceCount =
@@ -75,10 +86,40 @@ export function insertLineBreak(target: CommandTarget): boolean {
 }
 
 /** Indents the selected lines, or inserts spaces up to the next multiple of the indent width. */
-export function insertSoftTab(target: CommandTarget): boolean {
+export function insertSoftTab(target: EditorView): boolean {
   const { doc, selection } = target.state;
-  if (!selection.main.empty) return indentMore(target);
+  if (!selection.main.empty) return indentLines(target);
   const column = selection.main.head - doc.lineAt(selection.main.head).from;
   const indentWidth = getIndentUnit(target.state);
   return insertText(target, ' '.repeat(indentWidth - (column % indentWidth)));
+}
+
+/**
+ * In indentation, deletes back to the column of an enclosing key or item, which after a
+ * dash need not be a multiple of the indent width. Returns false if none is within one level.
+ */
+export function deleteToEnclosingColumn({
+  state,
+  dispatch,
+}: CommandTarget): boolean {
+  const { head, empty } = state.selection.main;
+  const line = state.doc.lineAt(head);
+  const column = head - line.from;
+  if (!empty || column > getIndentation(line.text)) return false;
+  const source = createTextLineSource(state.doc);
+  const enclosingColumns = listAncestorLines(source, line.number - 1)
+    .map(lineNumber => source.getLine(lineNumber))
+    .flatMap(text => [getIndentation(text), getContentColumn(text)]);
+  const targetColumn = Math.max(
+    ...enclosingColumns.filter(other => other < column),
+  );
+  if (column - targetColumn > getIndentUnit(state)) return false;
+  dispatch(
+    state.update({
+      changes: { from: line.from + targetColumn, to: head },
+      userEvent: 'delete.backward',
+      scrollIntoView: true,
+    }),
+  );
+  return true;
 }

@@ -1,5 +1,9 @@
 import { EditorState } from '@codemirror/state';
-import { insertLineBreak, insertSoftTab } from '../../webview/commands';
+import {
+  deleteToEnclosingColumn,
+  insertLineBreak,
+  insertSoftTab,
+} from '../../webview/commands';
 
 /** Runs `command` with the caret at the `^` in `text`, and marks the new caret likewise. */
 function runAtCaret(command, text) {
@@ -44,4 +48,14 @@ test('Enter inside indentation keeps the indentation of the text', () => {
 
 test('Tab inserts spaces up to the next level', () => {
   expect(runAtCaret(insertSoftTab, '   ^')).toBe('    ^');
+});
+
+test('Enter after a dash keeps the column of the item’s content', () => {
+  expect(runAtCaret(insertLineBreak, '  -^ name: x')).toBe('  -\n    ^name: x');
+});
+
+test('Backspace in indentation stops at the column of an enclosing key', () => {
+  expect(runAtCaret(deleteToEnclosingColumn, ' - env:\n     ^')).toBe(
+    ' - env:\n   ^',
+  );
 });

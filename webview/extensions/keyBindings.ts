@@ -2,7 +2,12 @@ import { standardKeymap } from '@codemirror/commands';
 import type { Extension } from '@codemirror/state';
 import { EditorView, keymap } from '@codemirror/view';
 import type { Shortcut } from '../../src/editor/protocol';
-import { editorCommands, insertLineBreak, insertSoftTab } from '../commands';
+import {
+  deleteToEnclosingColumn,
+  editorCommands,
+  insertLineBreak,
+  insertSoftTab,
+} from '../commands';
 import type { PostMessage } from '../documentSync';
 
 const HISTORY_SHORTCUTS: Record<string, Shortcut | undefined> = {
@@ -25,6 +30,7 @@ export function createKeyBindings(postMessage: PostMessage): Extension {
       { key: 'Mod-f', run: () => forwardShortcut('search') },
       { key: 'Mod-g', run: () => forwardShortcut('goToLine') },
       { key: 'Enter', run: insertLineBreak, shift: insertLineBreak },
+      { key: 'Backspace', run: deleteToEnclosingColumn },
       { key: 'Tab', run: insertSoftTab, shift: editorCommands.outdent },
       { key: 'Mod-]', run: editorCommands.indent },
       { key: 'Mod-[', run: editorCommands.outdent },

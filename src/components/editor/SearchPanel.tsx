@@ -136,6 +136,11 @@ function SearchToggle({ label, name }: SearchToggleProps): ReactNode {
 export default function SearchPanel({ isWide }: SearchPanelProps): ReactNode {
   const runtime = useRuntime();
   const isOpen = useStore(runtime.search, search => search.isOpen);
+  // A new key mounts the find field again, which focuses it and selects its text.
+  const focusRequestCount = useStore(
+    runtime.search,
+    search => search.focusRequestCount,
+  );
   const { shownValue, progress } = usePresence(isOpen || null);
   useBackButton(isOpen, () => closeSearch(runtime));
   if (!shownValue) return null;
@@ -148,7 +153,7 @@ export default function SearchPanel({ isWide }: SearchPanelProps): ReactNode {
       ]}
     >
       <View style={isWide && styles.wideColumn}>
-        <FindRow />
+        <FindRow key={focusRequestCount} />
       </View>
       <View style={isWide && styles.wideColumn}>
         <ReplaceRow />

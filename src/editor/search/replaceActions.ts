@@ -7,7 +7,11 @@ import { replaceRange } from '../session/editActions';
 import { EDIT_TOO_LARGE_NOTICE } from '../sizeLimitNotices';
 import { combineChanges } from '../text/combineChanges';
 import { convertLineEndings } from '../text/lineEndings';
-import { refreshMatches, selectCurrentMatch } from './searchActions';
+import {
+  isCurrentMatchSelected,
+  refreshMatches,
+  selectCurrentMatch,
+} from './searchActions';
 
 /**
  * Replaces `matches` as one edit, and leaves the caret after `matches[caretIndex]`.
@@ -53,12 +57,12 @@ function replaceMatches(
 export function replaceCurrentMatch(context: EditorContext): void {
   refreshMatches(context);
   const { matches, currentIndex } = context.search.getState();
-  if (
-    replaceMatches(context, matches.slice(currentIndex, currentIndex + 1), 0)
-  ) {
+  // A match that is not selected may be off screen, so the first press only shows it.
+  if (matches.length === 0 || isCurrentMatchSelected(context)) {
+    replaceMatches(context, matches.slice(currentIndex, currentIndex + 1), 0);
     refreshMatches(context);
-    selectCurrentMatch(context);
   }
+  selectCurrentMatch(context);
 }
 
 export function replaceAllMatches(context: EditorContext): void {

@@ -21,6 +21,15 @@ export function sendSearchHighlights(context: EditorContext): void {
   });
 }
 
+export function isCurrentMatchSelected(context: EditorContext): boolean {
+  const range = getCurrentPageRange(context);
+  const { anchor, head } = context.session.getState().pageSelection;
+  return (
+    range?.start === Math.min(anchor, head) &&
+    range.end === Math.max(anchor, head)
+  );
+}
+
 export function selectCurrentMatch(context: EditorContext): void {
   const { page, session } = context;
   const range = getCurrentPageRange(context);
@@ -36,7 +45,10 @@ export function refreshMatches(context: EditorContext): void {
   const session = context.session.getState();
   const { anchor, head } = session.pageSelection;
   const caret = toTextOffset(session, Math.min(anchor, head));
-  const matches = findMatches(session.text, search);
+  const matches =
+    search.staleInput === 'selection'
+      ? search.matches
+      : findMatches(session.text, search);
   const nextIndex = matches.findIndex(match => match.start >= caret);
   context.search.setState({
     matches,
@@ -44,6 +56,8 @@ export function refreshMatches(context: EditorContext): void {
     staleInput: null,
   });
   sendSearchHighlights(context);
+  // While the user works in the document, the caret must stay where it is.
+  if (search.staleInput === 'pattern') selectCurrentMatch(context);
 }
 
 export function setSearchPattern(
@@ -54,13 +68,20 @@ export function setSearchPattern(
 }
 
 export function openSearch(context: EditorContext): void {
-  context.search.setState({ isOpen: true, staleInput: 'text' });
+  context.search.setState(({ focusRequestCount }) => ({
+    isOpen: true,
+    staleInput: 'pattern',
+    focusRequestCount: focusRequestCount + 1,
+    shouldRestoreEditorFocus: context.page.store.getState().hasFocus,
+  }));
   refreshMatches(context);
 }
 
 export function closeSearch(context: EditorContext): void {
   context.search.setState({ isOpen: false, matches: [], staleInput: null });
   sendSearchHighlights(context);
+  if (context.search.getState().shouldRestoreEditorFocus)
+    context.page.focusEditor();
 }
 
 /** Selects the next or previous match, wrapping at both ends. */
@@ -68,9 +89,10 @@ export function moveToMatch(
   context: EditorContext,
   direction: 'next' | 'previous',
 ): void {
-  // After a refresh, the current match is already the next one from the caret.
-  const forwardStep = context.search.getState().staleInput ? 0 : 1;
+  const isNewPattern = context.search.getState().staleInput === 'pattern';
   refreshMatches(context);
+  // Unless the user has seen it selected, the current match is already the next one from the caret.
+  const forwardStep = !isNewPattern && isCurrentMatchSelected(context) ? 1 : 0;
   const { matches, currentIndex } = context.search.getState();
   if (matches.length === 0) return;
   const step = direction === 'next' ? forwardStep : -1;

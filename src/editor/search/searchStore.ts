@@ -7,8 +7,11 @@ export interface SearchState extends SearchPattern {
   /** Offsets in the exact text. */
   matches: TextRange[];
   currentIndex: number;
-  /** What has changed since `matches` was computed, or null if it is current. */
-  staleInput: 'pattern' | 'text' | null;
+  /** What has changed since `matches` and `currentIndex` were computed, or null if they are current. */
+  staleInput: 'pattern' | 'text' | 'selection' | null;
+  /** Incremented to move the focus to the find field. */
+  focusRequestCount: number;
+  shouldRestoreEditorFocus: boolean;
 }
 
 export type SearchStore = StoreApi<SearchState>;
@@ -23,5 +26,7 @@ export function createSearchStore(): SearchStore {
     matches: [],
     currentIndex: 0,
     staleInput: null,
+    focusRequestCount: 0,
+    shouldRestoreEditorFocus: false,
   }));
 }

@@ -1,28 +1,32 @@
 import type { EditorContext } from '../editorContext';
-import { refreshMatches, selectCurrentMatch } from './searchActions';
+import { isCurrentMatchSelected, refreshMatches } from './searchActions';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
-/** Recomputes the matches 250 ms after the last change of the pattern or the text. */
+/** Recomputes the matches 250 ms after the last change of the pattern, the text or the selection. */
 export function watchSearch(context: EditorContext): void {
   const { search, session } = context;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   session.subscribe((state, previous) => {
+    const { isOpen, staleInput } = search.getState();
     if (state.id !== previous.id) {
       search.setState(search.getInitialState());
-    } else if (search.getState().isOpen && state.text !== previous.text) {
+    } else if (isOpen && state.text !== previous.text) {
       search.setState({ staleInput: 'text' });
+    } else if (
+      isOpen &&
+      !staleInput &&
+      state.pageSelection !== previous.pageSelection &&
+      !isCurrentMatchSelected(context)
+    ) {
+      search.setState({ staleInput: 'selection' });
     }
   });
 
   search.subscribe(({ staleInput }) => {
     clearTimeout(timer);
     if (!staleInput) return;
-    timer = setTimeout(() => {
-      refreshMatches(context);
-      // While the user types in the document, the caret must stay where it is.
-      if (staleInput === 'pattern') selectCurrentMatch(context);
-    }, SEARCH_DEBOUNCE_MS);
+    timer = setTimeout(() => refreshMatches(context), SEARCH_DEBOUNCE_MS);
   });
 }

@@ -23,7 +23,12 @@ export interface FileContent {
 }
 
 export type FileErrorCode =
-  'NOT_FOUND' | 'PERMISSION_DENIED' | 'TOO_LARGE' | 'NO_SPACE' | 'IO_ERROR';
+  | 'NOT_FOUND'
+  | 'PERMISSION_DENIED'
+  | 'TOO_LARGE'
+  | 'NO_SPACE'
+  | 'IO_ERROR'
+  | 'TIMEOUT';
 
 /** Carries only a code, because native error messages contain paths. */
 export class FileError extends Error {

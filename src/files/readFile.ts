@@ -1,3 +1,4 @@
+import { applyTimeout } from './applyTimeout';
 import {
   FileError,
   type FileContent,
@@ -21,7 +22,10 @@ export async function readFile(
   maxBytes = MAX_FILE_SIZE,
 ): Promise<ReadResult> {
   try {
-    return { ok: true, ...(await fileStore.read(file, maxBytes)) };
+    return {
+      ok: true,
+      ...(await applyTimeout(fileStore.read(file, maxBytes))),
+    };
   } catch (error) {
     return { ok: false, code: getErrorCode(error) };
   }

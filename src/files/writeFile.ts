@@ -1,6 +1,7 @@
+import { applyTimeout } from './applyTimeout';
 import { areBytesEqual } from './areBytesEqual';
 import type { FileErrorCode, FileReference, FileStore } from './fileStore';
-import { getErrorCode } from './readFile';
+import { getErrorCode, readFile } from './readFile';
 
 // Some providers publish a write late, so a mismatch is read again after each delay.
 const READ_BACK_DELAYS_MS = [100, 400, 1000];
@@ -11,9 +12,12 @@ export type WriteErrorCode = FileErrorCode | 'MISMATCH';
 type WriteAttempt =
   { ok: true; file: FileReference } | { ok: false; code: WriteErrorCode };
 
-export type WriteResult =
+/** `unconfirmed`: the provider may still publish the write. */
+export type FileCondition = 'intact' | 'damaged' | 'unconfirmed';
+
+type WriteResult =
   | { ok: true; file: FileReference }
-  | { ok: false; code: WriteErrorCode; hasPreviousBytes: boolean };
+  | { ok: false; code: WriteErrorCode; fileCondition: FileCondition };
 
 async function hasContent(
   fileStore: FileStore,
@@ -28,23 +32,32 @@ async function hasContent(
   }
 }
 
+async function waitForContent(
+  fileStore: FileStore,
+  file: FileReference,
+  expectedBytes: Uint8Array,
+): Promise<boolean> {
+  for (const delayMs of READ_BACK_DELAYS_MS) {
+    if (await hasContent(fileStore, file, expectedBytes)) return true;
+    await new Promise<void>(resolve => setTimeout(resolve, delayMs));
+  }
+  return hasContent(fileStore, file, expectedBytes);
+}
+
 async function writeAndVerify(
   fileStore: FileStore,
   target: FileReference,
   bytes: Uint8Array,
 ): Promise<WriteAttempt> {
-  let file: FileReference;
   try {
-    file = await fileStore.write(target, bytes);
+    const file = await applyTimeout(fileStore.write(target, bytes));
+    const isVerified = await applyTimeout(
+      waitForContent(fileStore, file, bytes),
+    );
+    return isVerified ? { ok: true, file } : { ok: false, code: 'MISMATCH' };
   } catch (error) {
     return { ok: false, code: getErrorCode(error) };
   }
-  if (await hasContent(fileStore, file, bytes)) return { ok: true, file };
-  for (const delayMs of READ_BACK_DELAYS_MS) {
-    await new Promise<void>(resolve => setTimeout(resolve, delayMs));
-    if (await hasContent(fileStore, file, bytes)) return { ok: true, file };
-  }
-  return { ok: false, code: 'MISMATCH' };
 }
 
 /**
@@ -59,9 +72,18 @@ export async function writeFile(
 ): Promise<WriteResult> {
   const attempt = await writeAndVerify(fileStore, file, bytes);
   if (attempt.ok) return attempt;
-  const hasPreviousBytes =
-    previousBytes !== null &&
-    ((await hasContent(fileStore, file, previousBytes)) ||
-      (await writeAndVerify(fileStore, file, previousBytes)).ok);
-  return { ...attempt, hasPreviousBytes };
+  // A write that timed out may still be running, so no second one is started.
+  if (attempt.code === 'TIMEOUT')
+    return { ...attempt, fileCondition: 'unconfirmed' };
+  if (!previousBytes) return { ...attempt, fileCondition: 'damaged' };
+
+  const current = await readFile(fileStore, file, previousBytes.length);
+  if (current.ok && areBytesEqual(current.bytes, previousBytes)) {
+    return {
+      ...attempt,
+      fileCondition: attempt.code === 'MISMATCH' ? 'unconfirmed' : 'intact',
+    };
+  }
+  const restoration = await writeAndVerify(fileStore, file, previousBytes);
+  return { ...attempt, fileCondition: restoration.ok ? 'intact' : 'damaged' };
 }

@@ -1,4 +1,5 @@
 import { hasOpenDialog } from '../../dialogs/dialogStore';
+import { decodeText } from '../../files/encoding';
 import type { EditorContext } from '../editorContext';
 import { isPending } from '../exclusiveOperation';
 import { updateSession } from '../session/sessionStore';
@@ -27,6 +28,12 @@ export async function checkOpenFile(context: EditorContext): Promise<void> {
   if (hasExternalChange(session, result)) {
     const mode = await resolveExternalChange(context, result);
     if (mode) await requestSave(context, mode);
+  } else if (
+    result.ok &&
+    session.fileStatus === 'missing' &&
+    decodeText(result.bytes)?.text === session.savedText
+  ) {
+    updateSession(context.session, { fileStatus: 'current' });
   } else if (
     !result.ok &&
     result.code === 'NOT_FOUND' &&

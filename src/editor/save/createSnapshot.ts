@@ -84,6 +84,12 @@ async function getApprovedText(context: EditorContext): Promise<string | null> {
   return (await confirmValidationResult(context, result)) ? text : null;
 }
 
+/** Returns why opening the saved file would be refused, or null. */
+function getRefusalReason({ text, bytes }: Snapshot): string | null {
+  if (bytes.length > MAX_FILE_SIZE) return 'This file is now over 2 MB';
+  return text.includes('\0') ? 'This file has a NUL character' : null;
+}
+
 /** Validates and encodes the text before any file is opened. Resolves to null if the save must stop. */
 export async function createSnapshot(
   context: EditorContext,
@@ -96,12 +102,13 @@ export async function createSnapshot(
     await showEncodingError(context, text);
     return null;
   }
-  const isSizeAccepted =
-    bytes.length <= MAX_FILE_SIZE ||
+  const refusalReason = getRefusalReason({ text, bytes });
+  const isAccepted =
+    !refusalReason ||
     (await confirmSaveAnyway(
       context,
-      'This file is now over 2 MB',
+      refusalReason,
       'Yamloft can save all of it, but won’t be able to open it again.',
     ));
-  return isSizeAccepted ? { text, bytes } : null;
+  return isAccepted ? { text, bytes } : null;
 }

@@ -52,14 +52,17 @@ function reloadDocument(
   replaceRange(
     context,
     { start: 0, end: session.text.length, insertedText: text },
-    { caretBefore: caret, caretAfter: Math.min(caret, text.length) },
+    {
+      caretBefore: caret,
+      caretAfter: Math.min(caret, text.length),
+      formatBefore: { hasBom: session.hasBom, lineEnding: session.lineEnding },
+      formatAfter: { hasBom, lineEnding: detectLineEnding(text) },
+    },
   );
   updateSession(context.session, {
     savedText: text,
-    hasBom,
     fileBytes,
     fileStatus: 'current',
-    lineEnding: detectLineEnding(text),
   });
   showSnackbar(
     context.dialogs,

@@ -3,13 +3,13 @@ import {
   showDialog,
   type DialogStore,
 } from '../../dialogs/dialogStore';
-import type { WriteErrorCode } from '../../files/writeFile';
+import type { FileCondition, WriteErrorCode } from '../../files/writeFile';
 
 export interface SaveFailure {
   code: WriteErrorCode;
   displayName: string;
   /** The state in which the failure left the file. */
-  fileCondition: 'intact' | 'damaged' | 'missing' | 'new';
+  fileCondition: FileCondition | 'missing' | 'new';
 }
 
 const CAUSE_MESSAGES: Record<WriteErrorCode, string> = {
@@ -20,6 +20,7 @@ const CAUSE_MESSAGES: Record<WriteErrorCode, string> = {
   NO_SPACE: 'There is not enough storage space.',
   TOO_LARGE: 'The file is too large.',
   IO_ERROR: 'The storage location reported an error.',
+  TIMEOUT: 'The storage location did not respond.',
   MISMATCH: 'The storage location did not keep exactly what was written.',
 };
 
@@ -27,6 +28,7 @@ const CONDITION_MESSAGES: Record<SaveFailure['fileCondition'], string> = {
   intact: 'is intact, without your changes.',
   damaged:
     'may now be incomplete, and its earlier contents could not be put back.',
+  unconfirmed: 'may or may not receive your changes.',
   missing: 'can’t be saved where you opened it.',
   new: 'may be empty or incomplete.',
 };

@@ -1,7 +1,11 @@
 import { showSnackbar } from '../../dialogs/dialogStore';
 import { areBytesEqual } from '../../files/areBytesEqual';
 import type { FileReference } from '../../files/fileStore';
-import { writeFile, type WriteErrorCode } from '../../files/writeFile';
+import {
+  writeFile,
+  type FileCondition,
+  type WriteErrorCode,
+} from '../../files/writeFile';
 import type { EditorContext } from '../editorContext';
 import { isPending, runExclusively } from '../exclusiveOperation';
 import { showPicker } from '../open/openDialogs';
@@ -34,7 +38,10 @@ function markSaved(
     // The saved text stays an undo step of its own.
     isTyping: false,
   });
-  showSnackbar(dialogs, 'Saved');
+  showSnackbar(
+    dialogs,
+    session.getState().dirty ? 'Saved, without your latest changes' : 'Saved',
+  );
 }
 
 /** Records the partial file that a failed write left, so that it does not count as an external change. */
@@ -97,21 +104,21 @@ async function handleFailure(
   context: EditorContext,
   file: FileReference,
   snapshot: Snapshot,
-  {
-    code,
-    hasPreviousBytes,
-  }: { code: WriteErrorCode; hasPreviousBytes: boolean },
+  failure: { code: WriteErrorCode; fileCondition: FileCondition },
 ): Promise<boolean> {
-  let fileCondition: SaveFailure['fileCondition'] = 'intact';
+  const { code } = failure;
+  let fileCondition: SaveFailure['fileCondition'] = failure.fileCondition;
   if (code === 'NOT_FOUND') {
     fileCondition = 'missing';
     updateSession(context.session, { fileStatus: 'missing' });
   } else if (
-    !hasPreviousBytes ||
+    fileCondition === 'damaged' ||
     context.session.getState().fileStatus === 'damaged'
   ) {
     fileCondition = 'damaged';
     await markDamaged(context, file);
+  } else if (fileCondition === 'unconfirmed') {
+    updateSession(context.session, { fileStatus: 'changed' });
   }
 
   const shouldSaveAs = await offerSaveAs(context.dialogs, {
@@ -131,7 +138,7 @@ async function saveInPlace(
   if (!current.ok && current.code !== 'TOO_LARGE') {
     return handleFailure(context, file, snapshot, {
       code: current.code,
-      hasPreviousBytes: true,
+      fileCondition: 'intact',
     });
   }
   const currentBytes = current.ok ? current.bytes : null;
@@ -183,7 +190,11 @@ export async function requestSave(
   context: EditorContext,
   mode: SaveMode,
 ): Promise<void> {
-  if (isPending(context.saving) || !(await saveDocument(context, mode))) return;
+  if (isPending(context.saving)) {
+    showSnackbar(context.dialogs, 'Still saving…');
+    return;
+  }
+  if (!(await saveDocument(context, mode))) return;
   context.ads.countAction();
   void context.ads.offerInterstitial();
 }

@@ -1,13 +1,15 @@
 import type { EditorContext } from '../editorContext';
-import type { MessageOfType, TextChange } from '../protocol';
+import type { MessageOfType, TextChange, TextSelection } from '../protocol';
 import { combineChanges } from '../text/combineChanges';
 import { convertLineEndings } from '../text/lineEndings';
 import {
   applyChange,
+  moveOrigin,
   toPageChange,
   toPageOffset,
   toTextChanges,
   toTextOffset,
+  type MappedText,
 } from '../text/mappedText';
 import {
   invertEdit,
@@ -17,15 +19,34 @@ import {
 } from './editHistory';
 import { updateSession, type EditorSession } from './sessionStore';
 
-type EditCarets = Pick<Edit, 'caretBefore' | 'caretAfter'>;
+/** What Undo and Redo restore besides the text. */
+type EditState = Omit<
+  Edit,
+  'start' | 'deletedText' | 'insertedText' | 'timestamp'
+>;
 
 function createEdit(
   text: string,
   { start, end, insertedText }: TextChange,
-  carets: EditCarets,
+  editState: EditState,
 ): Edit {
   const deletedText = text.slice(start, end);
-  return { start, deletedText, insertedText, ...carets, timestamp: Date.now() };
+  return {
+    start,
+    deletedText,
+    insertedText,
+    ...editState,
+    timestamp: Date.now(),
+  };
+}
+
+function toTextSelection(
+  mappedText: MappedText,
+  { anchor, head }: TextSelection,
+): TextSelection {
+  const convertOffset = (offset: number) =>
+    toTextOffset(mappedText, Math.min(offset, mappedText.pageLength));
+  return { anchor: convertOffset(anchor), head: convertOffset(head) };
 }
 
 /** Converts changes of the page's LF text to one change of the exact text. */
@@ -45,15 +66,16 @@ export function acceptPageChange(
   { session }: EditorContext,
   message: MessageOfType<'textChanged'>,
 ): void {
-  const before = session.getState();
+  const before = moveOrigin(session.getState(), message.changes[0].start);
   const change = convertPageChanges(before, message.changes);
   const after = applyChange(before, change);
+  const selectionBefore = toTextSelection(before, message.selectionBefore);
+  const selectionAfter = toTextSelection(after, message.selectionAfter);
   const edit = createEdit(before.text, change, {
-    caretBefore: toTextOffset(before, message.selectionBefore.head),
-    caretAfter: toTextOffset(
-      after,
-      Math.min(message.selectionAfter.head, after.pageLength),
-    ),
+    caretBefore: selectionBefore.head,
+    caretAfter: selectionAfter.head,
+    anchorBefore: selectionBefore.anchor,
+    anchorAfter: selectionAfter.anchor,
   });
   updateSession(session, {
     ...after,
@@ -71,28 +93,35 @@ function applyEdit(
   const change = { start, end: start + deletedText.length, insertedText };
   const before = session.getState();
   const after = applyChange(before, change);
-  const caret = toPageOffset(after, edit.caretAfter);
-  const selection = { anchor: caret, head: caret };
+  const selection = {
+    anchor: toPageOffset(after, edit.anchorAfter ?? edit.caretAfter),
+    head: toPageOffset(after, edit.caretAfter),
+  };
   // The page gets the edit first, because session subscribers send it offsets in the new text.
   page.sendEdit({
     change: toPageChange(before, after, change),
     selection,
     resultLength: after.pageLength,
   });
-  updateSession(session, { ...after, ...history, pageSelection: selection });
+  updateSession(session, {
+    ...after,
+    ...history,
+    ...edit.formatAfter,
+    pageSelection: selection,
+  });
 }
 
 /** Applies `change` as one undo step. By default the caret moves to the end of the change. */
 export function replaceRange(
   context: EditorContext,
   change: TextChange,
-  carets: EditCarets = {
+  editState: EditState = {
     caretBefore: change.end,
     caretAfter: change.start + change.insertedText.length,
   },
 ): void {
   const session = context.session.getState();
-  const edit = createEdit(session.text, change, carets);
+  const edit = createEdit(session.text, change, editState);
   applyEdit(context, edit, recordEdit(session, edit, false));
 }
 

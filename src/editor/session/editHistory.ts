@@ -1,7 +1,14 @@
+import type { LineEnding } from '../text/lineEndings';
+
 const MERGE_INTERVAL_MS = 800;
 const MAX_EDIT_COUNT = 200;
 // 200 replacements of a whole 2 MB text would hold 1.6 GB. This many code units take 64 MB at most.
 const MAX_HISTORY_LENGTH = 32 * 1024 * 1024;
+
+interface TextFormat {
+  hasBom: boolean;
+  lineEnding: LineEnding;
+}
 
 /** Offsets are in the exact text. */
 export interface Edit {
@@ -10,6 +17,12 @@ export interface Edit {
   insertedText: string;
   caretBefore: number;
   caretAfter: number;
+  /** The other end of the selection; by default the caret. */
+  anchorBefore?: number;
+  anchorAfter?: number;
+  /** Set by a reload, which adopts the format of the file. */
+  formatBefore?: TextFormat;
+  formatAfter?: TextFormat;
   timestamp: number;
 }
 
@@ -46,6 +59,7 @@ function mergeEdits(previous: Edit, next: Edit): Edit {
       previous.insertedText.substring(relativeEnd),
     caretBefore: previous.caretBefore,
     caretAfter: next.caretAfter,
+    anchorBefore: previous.anchorBefore,
     timestamp: next.timestamp,
   };
 }
@@ -94,5 +108,9 @@ export function invertEdit(edit: Edit): Edit {
     insertedText: edit.deletedText,
     caretBefore: edit.caretAfter,
     caretAfter: edit.caretBefore,
+    anchorBefore: edit.anchorAfter,
+    anchorAfter: edit.anchorBefore,
+    formatBefore: edit.formatAfter,
+    formatAfter: edit.formatBefore,
   };
 }

@@ -1,11 +1,10 @@
 export type LineEnding = '\n' | '\r\n' | '\r';
 
-/** Returns the first line ending of `text`, or LF if it has none. */
+/** Returns the first LF or CRLF of `text`. A lone CR is usually a stray, so it counts only without those. */
 export function detectLineEnding(text: string): LineEnding {
-  const crIndex = text.indexOf('\r');
   const lfIndex = text.indexOf('\n');
-  if (crIndex === -1 || (lfIndex !== -1 && lfIndex < crIndex)) return '\n';
-  return lfIndex === crIndex + 1 ? '\r\n' : '\r';
+  if (lfIndex === -1) return text.includes('\r') ? '\r' : '\n';
+  return text[lfIndex - 1] === '\r' ? '\r\n' : '\n';
 }
 
 /** Replaces every line ending of `text` with `lineEnding`. */
@@ -21,4 +20,12 @@ export function convertLineEndings(
 
 export function splitLines(text: string): string[] {
   return convertLineEndings(text, '\n').split('\n');
+}
+
+/** A final line ending terminates the last line, and does not start another. */
+export function countLines(text: string): number {
+  const lines = splitLines(text);
+  return lines.length > 1 && lines.at(-1) === ''
+    ? lines.length - 1
+    : lines.length;
 }

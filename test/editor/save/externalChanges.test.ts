@@ -135,3 +135,23 @@ it('adopts the BOM and line ending of a reloaded file', async () => {
   await pressButton('Save');
   expect(getFileText()).toBe('\uFEFFa: 1\r\nb: 2\r\nc: 3');
 });
+
+it('restores the BOM and line ending when Reload is undone', async () => {
+  await launchWithFile('\uFEFFa: 1\r\nb: 2');
+  setFileContent('app.yml', 'other: 1\n');
+  await returnFromBackground();
+  await pressButton('Undo');
+  await typeAtEnd('\nc: 3');
+  await pressButton('Save');
+  expect(getFileText()).toBe('\uFEFFa: 1\r\nb: 2\r\nc: 3');
+});
+
+it('is clean again when a missing file returns unchanged', async () => {
+  await launchWithFile('port: 80');
+  services.fileStore.files.clear();
+  await returnFromBackground();
+  await pressButton('Cancel');
+  setFileContent('app.yml', 'port: 80');
+  await returnFromBackground();
+  expect(hasUnsavedDot()).toBe(false);
+});

@@ -80,6 +80,22 @@ describe('Save', () => {
     expect(services.fileStore.write).toHaveBeenCalledTimes(1);
   });
 
+  it('does not take a stray CR for the line ending', async () => {
+    await launchWithFile('# x\r\r\na: 1');
+    await typeAtEnd('\n');
+    await pressButton('Save');
+    expect(getFileText()).toBe('# x\r\r\na: 1\r\n');
+  });
+
+  it('warns that a file with NUL cannot be reopened', async () => {
+    storeValue('settings', { validateBeforeSave: false });
+    await launchWithFile('a: ');
+    await typeAtEnd('\0');
+    await pressButton('Save');
+    expectText('This file has a NUL character');
+    expect(getFileText()).toBe('a: ');
+  });
+
   it('names a lone surrogate, and leaves the file unchanged', async () => {
     storeValue('settings', { validateBeforeSave: false });
     await launchWithFile('a: 😀\nb: ');

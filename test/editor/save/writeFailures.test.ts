@@ -113,3 +113,32 @@ it('restores the open file when Save As replaces it and fails', async () => {
   expect(getFileText()).toBe('port: 80');
   expect(getEditorText()).toBe('port: 8080');
 });
+
+it('does not call a file intact while the provider may still publish the write', async () => {
+  await saveWithFaults((bytes, setBytes) =>
+    setTimeout(() => setBytes(bytes), 5000),
+  );
+  expectText(/may or may not receive your changes/);
+  expect(getFileText()).toBe('port: 80');
+  expect(hasUnsavedDot()).toBe(true);
+});
+
+it.each(['read', 'write'] as const)(
+  'offers Save As when a %s never finishes',
+  async methodName => {
+    services.fileStore[methodName].mockReturnValueOnce(new Promise(() => {}));
+    await pressButton('Save');
+    await advanceTime(60_000);
+    services.fileStore.chosenName = 'copy.yml';
+    await pressButton('Save As');
+    expect(getFileText('copy.yml')).toBe('port: 8080');
+    expect(getEditorText()).toBe('port: 8080');
+  },
+);
+
+it('says why Save As has to wait during a slow save', async () => {
+  services.fileStore.writeDelayMs = 500;
+  await pressButton('Save');
+  await selectMenuItem('Save As');
+  expectText('Still saving…');
+});

@@ -122,7 +122,8 @@ it('changes no byte outside the edited ranges', () => {
       (fileText, edits) => {
         const editor = createConnectedEditor(fileText);
         const bom = fileText.startsWith('\uFEFF') ? '\uFEFF' : '';
-        const lineEnding = fileText.match(/\r\n|\r|\n/)?.[0] ?? '\n';
+        const lineEnding =
+          fileText.match(/\r?\n/)?.[0] ?? fileText.match(/\r/)?.[0] ?? '\n';
         for (const edit of edits) {
           const expected = splitCharacters(
             editor.getFileText().slice(bom.length),

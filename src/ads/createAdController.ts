@@ -40,6 +40,8 @@ interface AdControllerOptions {
   dialogs: DialogStore;
   /** Whether the user has unsaved text, or waits for a file operation. */
   isEditorBusy: () => boolean;
+  /** Changes when a document opens or closes, which ends the break that an ad was loading for. */
+  getSessionId: () => string;
 }
 
 export function createAdController({
@@ -47,6 +49,7 @@ export function createAdController({
   pacing,
   dialogs,
   isEditorBusy,
+  getSessionId,
 }: AdControllerOptions): AdController {
   const store = createStore<AdState>(() => ({
     canRequestAds: false,
@@ -70,11 +73,13 @@ export function createAdController({
     pacing.setValue(clampTimestamps(pacing.getState(), Date.now()));
     if (store.getState().status !== 'idle' || !isAdAllowed(format)) return;
 
+    const sessionId = getSessionId();
     store.setState({ status: 'loading' });
     await requestAd(adService, format, {
       confirmShow() {
-        if (AppState.currentState !== 'active' || !isAdAllowed(format))
-          return false;
+        const isSameBreak =
+          AppState.currentState === 'active' && getSessionId() === sessionId;
+        if (!isSameBreak || !isAdAllowed(format)) return false;
         store.setState({ status: 'presenting' });
         return true;
       },

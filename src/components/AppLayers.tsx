@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { closeOverlay, hasOpenDialog } from '../dialogs/dialogStore';
-import { reportCrash } from '../services/runtime';
+import { reportCrash } from '../services/crashHandling';
 import {
   useDialogs,
   useOfflineNotice,

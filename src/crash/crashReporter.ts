@@ -16,6 +16,6 @@ export interface CrashReporter {
 
 /** Errors that no `catch` and no error boundary handled. */
 export interface UncaughtErrors {
-  /** The platform's own handling follows when the promise of `listener` resolves, or after a timeout. */
-  subscribe(listener: (error: unknown) => Promise<void>): void;
+  /** The platform's own handling follows when `listener` resolves to anything but true, or times out. */
+  subscribe(listener: (error: unknown) => Promise<boolean>): void;
 }

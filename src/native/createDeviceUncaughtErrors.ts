@@ -2,7 +2,7 @@ import type { UncaughtErrors } from '../crash/crashReporter';
 
 const LISTENER_TIMEOUT_MS = 2000;
 
-type ErrorListener = (error: unknown) => Promise<void>;
+type ErrorListener = (error: unknown) => Promise<boolean>;
 
 // React Native's TypeScript types omit this method; see its flow/HermesInternalType.js.
 declare const HermesInternal: {
@@ -19,15 +19,15 @@ function subscribeToExceptions(listener: ErrorListener): void {
   ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
     let timer: ReturnType<typeof setTimeout>;
 
-    function forwardError(): void {
+    function forwardError(isHandled: boolean): void {
       clearTimeout(timer);
-      platformHandler(error, isFatal);
+      if (!isHandled) platformHandler(error, isFatal);
     }
 
-    new Promise<void>((resolve, reject) => {
-      timer = setTimeout(resolve, LISTENER_TIMEOUT_MS);
+    new Promise<boolean>((resolve, reject) => {
+      timer = setTimeout(() => resolve(false), LISTENER_TIMEOUT_MS);
       listener(error).then(resolve, reject);
-    }).then(forwardError, forwardError);
+    }).then(forwardError, () => forwardError(false));
   });
 }
 

@@ -3,7 +3,6 @@ import { createStore, type StoreApi } from 'zustand';
 import { parseAdPacing, type AdPacing } from '../ads/adPacing';
 import { createAdController } from '../ads/createAdController';
 import { createConnectivityStore } from '../connectivity/connectivityStore';
-import { scrubDocument, scrubError } from '../crash/scrubCrash';
 import { createDialogStore } from '../dialogs/dialogStore';
 import { watchDiagnostics } from '../editor/diagnostics/watchDiagnostics';
 import type { EditorContext, OpenRequest } from '../editor/editorContext';
@@ -25,6 +24,7 @@ import {
   createPersistedStore,
   type PersistedStore,
 } from '../storage/createPersistedStore';
+import { handleUncaughtError } from './crashHandling';
 import type { Services } from './services';
 
 /** All state of the running app. It lives outside React, and so outlasts a remount. */
@@ -34,17 +34,6 @@ export interface Runtime extends EditorContext {
   /** True once the stored values have been read. */
   isStarted: StoreApi<boolean>;
   isMotionReduced: StoreApi<boolean>;
-}
-
-/** Sends a scrubbed report of `error`. It never rejects. */
-export async function reportCrash(
-  { services, session }: Runtime,
-  error: unknown,
-): Promise<void> {
-  const document = session.getState().isOpen ? session.getState() : null;
-  await services.crashReporter
-    .record(scrubError(error), scrubDocument(document))
-    .catch(() => undefined);
 }
 
 function createRuntime(services: Services): Runtime {
@@ -74,6 +63,7 @@ function createRuntime(services: Services): Runtime {
       pacing: adPacing,
       dialogs,
       isEditorBusy,
+      getSessionId: () => session.getState().id,
     }),
     connectivity: createConnectivityStore(services.connectivity),
     recentFiles: createPersistedStore(storage, 'recent', parseRecentFiles),
@@ -109,7 +99,9 @@ function watchReduceMotion({ isMotionReduced }: Runtime): void {
 
 async function startRuntime(runtime: Runtime): Promise<void> {
   const { adPacing, ads, fileStore, recentFiles, services, settings } = runtime;
-  services.uncaughtErrors.subscribe(error => reportCrash(runtime, error));
+  services.uncaughtErrors.subscribe(error =>
+    handleUncaughtError(runtime, error),
+  );
   await Promise.all([
     settings.loadValue(),
     recentFiles.loadValue(),

@@ -115,6 +115,19 @@ describe('an interstitial, after two earlier actions', () => {
     expect(services.adService.shownAds).toEqual(['interstitial']);
   });
 
+  it.each([0, 1000])(
+    'is not shown over a document that opens %i ms after the close',
+    async delayMs => {
+      services.adService.loadDelayMs = 2000;
+      await launchWithFile('a: 1');
+      await pressButton('Back');
+      await advanceTime(delayMs);
+      await pressButton('New file');
+      await advanceTime(3000);
+      expect(services.adService.shownAds).toEqual([]);
+    },
+  );
+
   it('does not count a failed save', async () => {
     await launchWithDirtyEditor();
     services.fileStore.writeFaults = [failBeforeWriting('NO_SPACE')];

@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import {
   advanceTime,
   expectText,
@@ -24,8 +25,9 @@ async function throwRenderError(error = new Error('Scripted render error')) {
   services.webView.renderError = null;
 }
 
+/** Resolves to whether the app keeps running. */
 function throwUncaughtError(error: unknown) {
-  return services.uncaughtErrors.subscribe.mock.calls[0][0](error);
+  return act(() => services.uncaughtErrors.subscribe.mock.calls[0][0](error));
 }
 
 it('saves unsaved text from the error screen', async () => {
@@ -60,7 +62,7 @@ it('swallows a failure to send', async () => {
   services.crashReporter.record.mockRejectedValue(
     new Error('Network request failed'),
   );
-  await expect(throwUncaughtError(new Error())).resolves.toBeUndefined();
+  expect(await throwUncaughtError(new Error())).toBe(false);
 });
 
 it('leaks neither the text nor the name through any kind of error', async () => {
@@ -88,4 +90,12 @@ it('leaks neither the text nor the name through any kind of error', async () => 
   expect(JSON.stringify(services.storage.setItem.mock.calls)).not.toMatch(
     /TEXTMARKER/,
   );
+});
+
+it('keeps running after an uncaught error, so that unsaved text can be saved', async () => {
+  await launchWithDirtyEditor();
+  expect(await throwUncaughtError(new Error())).toBe(true);
+  await pressButton('OK');
+  await pressButton('Save');
+  expect(getFileText()).toBe('port: 8080');
 });

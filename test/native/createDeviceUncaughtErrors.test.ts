@@ -33,6 +33,12 @@ test.each([
   expect(platformHandler.mock.calls).toEqual([[FATAL_ERROR, true]]);
 });
 
+test('the platform handler does not run when the listener resolves to true', async () => {
+  const platformHandler = await reportFatalError(async () => true);
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(platformHandler).not.toHaveBeenCalled();
+});
+
 test('the platform handler waits at most 2 s for the listener', async () => {
   const platformHandler = await reportFatalError(() => new Promise(() => {}));
   await jest.advanceTimersByTimeAsync(1999);

@@ -63,6 +63,8 @@ export function closeDocument(context: EditorContext): void {
   if (!isOpen) return;
   replaceSession(context, createClosedSession());
   ads.countAction();
-  if (!isLeavingThroughPrompt)
-    setTimeout(() => void ads.offerInterstitial(), CLOSE_TRANSITION_MS);
+  if (isLeavingThroughPrompt) return;
+  setTimeout(() => {
+    if (!session.getState().isOpen) void ads.offerInterstitial();
+  }, CLOSE_TRANSITION_MS);
 }

@@ -1,9 +1,14 @@
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { hasOpenDialog } from '../../dialogs/dialogStore';
 import type { EditorWebViewHandle } from '../../editor/editorWebView';
 import { handlePageMessage } from '../../editor/page/handlePageMessage';
-import { useRuntime, useSession } from '../../services/RuntimeContext';
+import {
+  useDialogs,
+  useRuntime,
+  useSession,
+} from '../../services/RuntimeContext';
 import { radius, useStyles, type Palette } from '../../theme';
 import Button from '../Button';
 import { useIsSlow } from '../hooks/useIsSlow';
@@ -19,9 +24,14 @@ interface PageStatusProps {
 /** Covers the page while it is loading, has failed, or is empty. */
 function PageStatus({ onRetry }: PageStatusProps): ReactNode {
   const styles = useStyles(buildStyles);
-  const { status, hasFocus } = useStore(useRuntime().page.store);
+  const { opening, page } = useRuntime();
+  const { status, hasFocus } = useStore(page.store);
+  const isOpeningFile = useStore(opening, ({ request }) => request !== null);
+  const hasDialog = useDialogs(hasOpenDialog);
   const isEmpty = useSession(session => session.text === '');
-  const isLoading = useIsSlow(status === 'loading');
+  const isLoading = useIsSlow(
+    status === 'loading' || (isOpeningFile && !hasDialog),
+  );
 
   if (status === 'failed') {
     return (
@@ -40,7 +50,7 @@ function PageStatus({ onRetry }: PageStatusProps): ReactNode {
   if (isLoading) {
     return (
       <View style={styles.cover}>
-        <ProgressView label="Loading the editor…" />
+        <ProgressView label="Loading…" />
       </View>
     );
   }

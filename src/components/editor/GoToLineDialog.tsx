@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { CANCEL_ACTION } from '../../dialogs/dialogStore';
 import { goToPosition } from '../../editor/page/selectionActions';
-import { splitLines } from '../../editor/text/lineEndings';
+import { countLines } from '../../editor/text/lineEndings';
 import { parseLineNumber } from '../../editor/text/parseLineNumber';
 import { useRuntime, useSession } from '../../services/RuntimeContext';
 import AppText from '../AppText';
@@ -14,7 +14,7 @@ export default function GoToLineDialog(): ReactNode {
   const runtime = useRuntime();
   const { onDismiss } = useOverlay();
   const text = useSession(session => session.text);
-  const lineCount = useMemo(() => splitLines(text).length, [text]);
+  const lineCount = useMemo(() => countLines(text), [text]);
   const [input, setInput] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   useAnnouncement(errorMessage);

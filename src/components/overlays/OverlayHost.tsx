@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useBackButton } from '../hooks/useBackButton';
 import { usePresence } from '../hooks/usePresence';
 import KeyboardAwareView from '../KeyboardAwareView';
+import TapGuard from '../TapGuard';
 import { OverlayContext } from './OverlayContext';
 
 interface OverlayHostProps<Value> {
@@ -37,6 +38,7 @@ export default function OverlayHost<Value>({
           <OverlayContext value={{ progress, onDismiss }}>
             {renderOverlay(shownValue)}
           </OverlayContext>
+          <TapGuard content={shownValue} />
         </View>
       )}
     </KeyboardAwareView>

@@ -15,7 +15,7 @@ import {
 } from './openDialogs';
 import { addRecentFile, releaseUnusedFile } from './recentFileActions';
 
-export const PICKER_SOURCE = 'picker';
+const PICKER_SOURCE = 'picker';
 
 /** Ignores a repeated request for `source`, and supersedes a request for another source. */
 async function runOpenRequest(

@@ -4,8 +4,10 @@ import {
   fillField,
   launchWithFile,
   pressButton,
+  returnFromBackground,
   selectMenuItem,
   services,
+  setFileContent,
 } from '../../support/app';
 
 async function showOutline(content = 'name: shop\nweb:\n  port: 80\n') {
@@ -43,4 +45,11 @@ it('says when the worker fails', async () => {
   services.webView.worker.shouldFail = true;
   await showOutline();
   expectText(/^The outline isn’t available/);
+});
+
+it('shows the new keys after a reload', async () => {
+  await showOutline();
+  setFileContent('app.yml', 'region: north');
+  await returnFromBackground();
+  expectText('region');
 });

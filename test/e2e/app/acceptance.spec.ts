@@ -80,7 +80,7 @@ test('guards the save of invalid text, and Cancel leaves the file unchanged', as
 });
 
 test('rejects a line number beyond the document', async ({ app, page }) => {
-  await app.openFile('fifty.yml', Array(50).fill('- item').join('\n'));
+  await app.openFile('fifty.yml', '- item\n'.repeat(50));
   await app.goToLine(60);
   await expect(page.getByText('Enter 1–50')).toBeVisible();
   await app.pressButton('Cancel');

@@ -1,21 +1,17 @@
 import { test as base, expect } from '@playwright/test';
 import { PreviewDriver } from '../../../scripts/preview/PreviewDriver';
+import { collectPageErrors } from '../collectPageErrors';
 
 export { expect };
 
 /** `app` is a fresh install. A page error or console warning fails the test. */
 export const test = base.extend<{ app: PreviewDriver }>({
   app: async ({ page }, use) => {
-    const problems: string[] = [];
-    page.on('pageerror', error => problems.push(error.message));
-    page.on('console', message => {
-      if (['warning', 'error'].includes(message.type()))
-        problems.push(message.text());
-    });
+    const errors = collectPageErrors(page);
     const app = new PreviewDriver(page);
     await app.launchApp();
     await use(app);
-    expect(problems).toEqual([]);
+    expect(errors).toEqual([]);
   },
 });
 

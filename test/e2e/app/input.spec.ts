@@ -67,3 +67,40 @@ test('a hardware keyboard goes to a line, comments it out and saves', async ({
   await page.keyboard.press('ControlOrMeta+s');
   await expectFileText(app, 'app.yml', 'a: 1\n# b: 2\n');
 });
+
+test('the Find shortcut focuses the field of an open panel', async ({
+  app,
+  page,
+}) => {
+  await app.openFile('deploy.yml');
+  await app.pressButton('Search');
+  await app.moveToLineEnd('kind');
+  await page.keyboard.press('ControlOrMeta+f');
+  await expect(app.getField('Find text')).toBeFocused();
+});
+
+test('closing the search returns the focus to the text', async ({ app }) => {
+  await app.openFile('deploy.yml');
+  await app.typeAtLineEnd('replicas', '0');
+  await app.pressButton('Search');
+  await app.pressButton('Close search');
+  await expect(app.editor).toBeFocused();
+});
+
+test('the second tap of a double tap does not dismiss the dialog that the first opens', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await app.openFile('deploy.yml');
+  await app.typeAtLineEnd('replicas', '0');
+  await app.getButton('Back').hover();
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await page.mouse.down();
+  await page.mouse.up();
+  await expect(app.getDialog('Save changes?')).toBeAttached();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.runFor(1000);
+  await expect(app.getDialog('Save changes?')).toBeVisible();
+});

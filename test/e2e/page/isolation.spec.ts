@@ -3,6 +3,9 @@ import { PAGE_URL, test } from './pageHost';
 
 const ROUTED_URL = `${PAGE_URL}routed`;
 
+// Chromium logs each request that it blocks.
+test.use({ expectedErrorPattern: /Content Security Policy/ });
+
 /** Answers `ROUTED_URL` inside Playwright, and returns the requests that reach it. */
 async function recordRequests(page) {
   const requests = [];

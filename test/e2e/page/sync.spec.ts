@@ -128,20 +128,28 @@ test('validates the current text in the worker', async ({ host, page }) => {
     });
 });
 
-test('fails a task when a policy blocks the worker', async ({ host, page }) => {
-  await host.loadDocument('a: 1');
-  await page.evaluate(() =>
-    document.head.insertAdjacentHTML(
-      'beforeend',
-      `<meta http-equiv="Content-Security-Policy" content="worker-src 'none'">`,
-    ),
-  );
-  await host.sendMessage({
-    type: 'runTask',
-    taskId: 7,
-    task: { kind: 'validate' },
+test.describe(() => {
+  // Chromium logs the blocked worker.
+  test.use({ expectedErrorPattern: /worker-src/ });
+
+  test('fails a task when a policy blocks the worker', async ({
+    host,
+    page,
+  }) => {
+    await host.loadDocument('a: 1');
+    await page.evaluate(() =>
+      document.head.insertAdjacentHTML(
+        'beforeend',
+        `<meta http-equiv="Content-Security-Policy" content="worker-src 'none'">`,
+      ),
+    );
+    await host.sendMessage({
+      type: 'runTask',
+      taskId: 7,
+      task: { kind: 'validate' },
+    });
+    await expect
+      .poll(() => host.getMessages('taskFailed'))
+      .toMatchObject([{ taskId: 7 }]);
   });
-  await expect
-    .poll(() => host.getMessages('taskFailed'))
-    .toMatchObject([{ taskId: 7 }]);
 });

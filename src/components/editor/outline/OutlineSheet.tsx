@@ -25,7 +25,7 @@ export default function OutlineSheet(): ReactNode {
       return isSlow && <ProgressView label="Reading the keys…" />;
     if (outline === 'failed') {
       const message =
-        'The outline isn’t available for this file. Use Search or Go to line instead.';
+        'The outline isn’t available. The file may be too complex, or the editor didn’t load. Your text is not affected.';
       return (
         <MessageView icon="triangle-alert" tone="warning" message={message} />
       );

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { PageConnection } from '../../../editor/page/PageConnection';
 import type { OutlineQuery, OutlineResult } from '../../../outline/types';
-import { useRuntime } from '../../../services/RuntimeContext';
+import { useRuntime, useSession } from '../../../services/RuntimeContext';
 
 // The window holds the page of rows that is in view, and one page on each side of it.
 const PAGE_ROW_COUNT = 100;
@@ -35,6 +35,8 @@ async function fetchOutline(
 /** Queries the outline in the page's worker, one window of rows at a time. */
 export function useOutline(): OutlineModel {
   const { page, session } = useRuntime();
+  // A reload can change the text while the sheet is open.
+  const text = useSession(state => state.text);
   const [outline, setOutline] = useState<OutlineModel['outline']>('loading');
   const [query, setQuery] = useState<OutlineQuery>(() => ({
     filter: '',
@@ -52,7 +54,7 @@ export function useOutline(): OutlineModel {
     return () => {
       isCurrent = false;
     };
-  }, [page, query]);
+  }, [page, query, text]);
 
   function toggleRow(id: number): void {
     const toggledIds = query.toggledIds.includes(id)

@@ -9,6 +9,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import BottomSheet from '../../overlays/BottomSheet';
 import { useOverlay } from '../../overlays/OverlayContext';
 import SheetHeader from '../../overlays/SheetHeader';
+import TapGuard from '../../TapGuard';
 import HunkView from './HunkView';
 
 function formatSubtitle(hunkCount: number | undefined): string {
@@ -57,6 +58,7 @@ export default function ReviewSheet(): ReactNode {
       ) : (
         <Button label="Done" variant="tonal" onPress={onDismiss} />
       )}
+      <TapGuard content={review} />
     </BottomSheet>
   );
 }

@@ -14,6 +14,7 @@ import IconBadge from '../../IconBadge';
 import BottomSheet from '../../overlays/BottomSheet';
 import { useOverlay } from '../../overlays/OverlayContext';
 import SheetHeader from '../../overlays/SheetHeader';
+import TapGuard from '../../TapGuard';
 import ProblemList from './ProblemList';
 
 interface Summary {
@@ -92,6 +93,7 @@ export default function ValidationSheet(): ReactNode {
           onPress={onDismiss}
         />
       )}
+      <TapGuard content={result} />
     </BottomSheet>
   );
 }

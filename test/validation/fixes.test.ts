@@ -254,8 +254,12 @@ test('a misaligned key is found far above the line that the parser rejects', () 
 });
 
 test('a tab is replaced with the indentation that the same key has elsewhere', () => {
-  const service = name =>
+  const generateService = name =>
     `${name}:\n  build:\n    context: .\n  restart: always\n`;
-  const text = service('web') + service('db').replace('  restart', '\trestart');
-  expect(applyFirstFix(text)).toBe(service('web') + service('db'));
+  const text =
+    generateService('web') +
+    generateService('db').replace('  restart', '\trestart');
+  expect(applyFirstFix(text)).toBe(
+    generateService('web') + generateService('db'),
+  );
 });

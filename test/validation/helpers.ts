@@ -1,12 +1,12 @@
 import { applyEdit } from '../../src/validation/textEdit';
 import { validateYaml } from '../../src/validation/validateYaml';
 
-export function summarize(diagnostics) {
+export function summarizeDiagnostics(diagnostics) {
   return diagnostics.map(({ code, line }) => `${code}:${line}`);
 }
 
 export function getErrors(text) {
-  return summarize(validateYaml(text).errors);
+  return summarizeDiagnostics(validateYaml(text).errors);
 }
 
 export function getFirstDiagnostic(text) {

@@ -3,7 +3,7 @@ import {
   applyFirstFix,
   generateText,
   getFirstDiagnostic,
-  summarize,
+  summarizeDiagnostics,
 } from './helpers';
 
 describe('valid text that is misread has a warning and a fix', () => {
@@ -99,7 +99,7 @@ describe('valid text that is misread has a warning and a fix', () => {
   ])('%s', (_, text, expectedWarning, expectedText) => {
     const { ok, warnings } = validateYaml(text);
     expect(ok).toBe(true);
-    expect(summarize(warnings)).toEqual([expectedWarning]);
+    expect(summarizeDiagnostics(warnings)).toEqual([expectedWarning]);
     expect(applyFirstFix(text)).toBe(expectedText);
   });
 });

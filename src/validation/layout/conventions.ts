@@ -51,7 +51,7 @@ function getFeatures(entry: Entry) {
   };
 }
 
-export function learnConventions(entries: Entry[]): Conventions {
+export function inferConventions(entries: Entry[]): Conventions {
   const conventions: Conventions = new Map();
   for (const entry of entries) {
     for (const feature of Object.values(getFeatures(entry))) {

@@ -1,6 +1,6 @@
 import { getLineEnd, getLineStart } from '../lines';
 import { applyEditToSlice, type TextEdit } from '../textEdit';
-import { learnConventions, type Conventions } from './conventions';
+import { inferConventions, type Conventions } from './conventions';
 import { readEntries, type Entry } from './entries';
 
 /** The entries around an error, and the conventions that they show. */
@@ -20,7 +20,7 @@ export function readLayout(text: string, errorLineStart: number): Layout {
   const trustedEntries = entries.filter(
     ({ lineStart }) => lineStart !== errorLineStart,
   );
-  return { start, entries, conventions: learnConventions(trustedEntries) };
+  return { start, entries, conventions: inferConventions(trustedEntries) };
 }
 
 /** Returns the last entry before the line at `lineStart`, followed by its ancestors. */

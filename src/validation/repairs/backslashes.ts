@@ -21,7 +21,7 @@ export function proposeBackslashEscapes(site: ErrorSite): Repair[] {
       },
       label: hasIntendedEscape ? undefined : 'Double the backslashes',
       cost: 0,
-      isEvident: true,
+      isHighConfidence: true,
     },
   ];
 }

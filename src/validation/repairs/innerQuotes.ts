@@ -52,7 +52,7 @@ export function proposeQuoteEscapes({
       label: isSingleQuoted ? 'Double the apostrophe' : 'Add backslashes',
       // Between brackets, a missing comma or closing quote is the likelier cause.
       cost: isInWord ? -2 : 3 * Math.min(bracketOffsets.length, 1),
-      isEvident: true,
+      isHighConfidence: true,
     },
   ];
 }

@@ -77,7 +77,7 @@ function createRepair(
     edit: createShiftEdit(text, first, last, shift),
     label: `${shift < 0 ? 'Remove' : 'Add'} ${spaces}`,
     cost: cost + getShiftCost(first, shift),
-    isEvident: false,
+    isHighConfidence: false,
   };
 }
 

@@ -46,7 +46,7 @@ export function proposeMissingColons(
       },
       label: isClear ? 'Add a colon' : undefined,
       cost: MISSING_COLON_COST + (key === match?.[1] ? 0 : MULTI_WORD_KEY_COST),
-      isEvident: separator !== '',
+      isHighConfidence: separator !== '',
     };
   }
 

@@ -40,6 +40,6 @@ export function proposeMissingCommas(
       edit: createInsertion(offset, ','),
       label: 'Add a comma',
       cost: /\w/.test(text.charAt(offset)) ? TOUCHING_WORD_COST : 0,
-      isEvident: /[\s"[{]/.test(text.charAt(offset)),
+      isHighConfidence: /[\s"[{]/.test(text.charAt(offset)),
     }));
 }

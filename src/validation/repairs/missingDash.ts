@@ -45,7 +45,7 @@ export function proposeMissingDashes(
       edit: { start: line.start + column, end, insertedText: '- ' },
       label: 'Add a dash',
       cost: MISSING_DASH_COST,
-      isEvident: false,
+      isHighConfidence: false,
     },
   ];
 }

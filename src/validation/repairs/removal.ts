@@ -28,6 +28,6 @@ export function proposeRemovals(site: ErrorSite): Repair[] {
     edit: { start, end, insertedText: '' },
     label: undefined,
     cost: 0,
-    isEvident: start > line.start,
+    isHighConfidence: start > line.start,
   }));
 }

@@ -12,7 +12,7 @@ export interface Repair {
   /** How unlikely the mistake is, on the scale of layout/conventions.ts. */
   cost: number;
   /** The line shows the mistake by itself, so the repair counts even if the next line is invalid too. */
-  isEvident: boolean;
+  isHighConfidence: boolean;
 }
 
 /** Returns the repair's finding, with its edit as the fix if it has a label. */

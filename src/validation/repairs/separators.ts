@@ -42,7 +42,7 @@ function createSpaceRepair(
     },
     label: 'Add a space',
     cost: 0,
-    isEvident: true,
+    isHighConfidence: true,
   };
 }
 
@@ -70,7 +70,7 @@ function createColonRepair(text: string, offset: number, key: string): Repair {
     },
     label: 'Replace the colon',
     cost: 0,
-    isEvident: true,
+    isHighConfidence: true,
   };
 }
 

@@ -32,7 +32,7 @@ export function proposeTabReplacements(site: ErrorSite, line: Line): Repair[] {
     edit,
     label: REPLACE_WITH_SPACES,
     cost,
-    isEvident: true,
+    isHighConfidence: true,
   });
 
   const end = line.start + getIndentation(line).length;

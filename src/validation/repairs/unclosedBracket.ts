@@ -32,7 +32,7 @@ export function proposeClosingBrackets({
     edit,
     label: 'Close the bracket',
     cost,
-    isEvident: !',[{'.includes(text[edit.start - 1]),
+    isHighConfidence: !',[{'.includes(text[edit.start - 1]),
   });
 
   const firstLine = getLine(text, offset);

@@ -41,7 +41,7 @@ export function proposeClosingQuotes({
     edit: { start: offset, end, insertedText: text[start] },
     label: 'Close the quote',
     cost,
-    isEvident: isUnclosedQuote(scalar),
+    isHighConfidence: isUnclosedQuote(scalar),
   });
 
   const repairs: Repair[] = [];

@@ -22,7 +22,7 @@ export function createUnicodeSpaceRepair(text: string, line: Line): Repair {
     edit: createSpaceIndentEdit(text, line, isUnicodeSpaceIndented, 2),
     label: REPLACE_WITH_SPACES,
     cost: -2,
-    isEvident: true,
+    isHighConfidence: true,
   };
 }
 

@@ -65,7 +65,7 @@ export function proposeQuoting({
       edit,
       label,
       cost: QUOTING_COST,
-      isEvident: true,
+      isHighConfidence: true,
     },
   ];
 }

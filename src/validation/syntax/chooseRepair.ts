@@ -71,9 +71,9 @@ function rankRepairs(site: ErrorSite, repairs: Repair[]): RankedRepair[] {
 /** Returns the offset before which a remaining error shows that `repair` did not work. */
 function getRequiredProgress(
   site: ErrorSite,
-  { edit, isEvident }: Repair,
+  { edit, isHighConfidence }: Repair,
 ): number {
-  if (isEvident) return Math.max(site.error.start, edit.end) + 1;
+  if (isHighConfidence) return Math.max(site.error.start, edit.end) + 1;
   const line = getLine(site.text, Math.max(getErrorEnd(site) - 1, edit.end));
   const nextLine = findNextContentLine(site.text, line);
   return (nextLine ? nextLine.start + nextLine.indent : site.text.length) + 1;
@@ -93,17 +93,17 @@ export function chooseRepair(
     0,
     MAX_TRIAL_COUNT,
   )) {
-    const isRival =
+    const isAlternativeRepair =
       best !== undefined &&
       candidate.cost < best.cost + CLEAR_COST_MARGIN &&
       candidate.meaning !== best.meaning;
-    if (best?.progress === Infinity && !isRival) continue;
+    if (best?.progress === Infinity && !isAlternativeRepair) continue;
     const progress = runTrial(candidate.repair.edit);
     if (progress < getRequiredProgress(site, candidate.repair)) continue;
     if (!best || progress > best.progress) {
       best = { ...candidate, progress };
       isClear = true;
-    } else if (isRival && progress === best.progress) {
+    } else if (isAlternativeRepair && progress === best.progress) {
       isClear = false;
     }
   }

@@ -19,7 +19,7 @@ function followsEmptyValue({ previous, previousSibling }: Entry): boolean {
   return previous === previousSibling && previous?.hasInlineValue === false;
 }
 
-/** Returns the entries of the collection of `last`, and their parent, that look out of place. */
+/** Returns the entries of the collection of `last`, and their parent, whose indentation is unusual for the file. */
 function findUnusualEntries(
   { conventions, start }: Layout,
   last: Entry,

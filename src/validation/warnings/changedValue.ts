@@ -67,7 +67,7 @@ function hasCodeSiblings({ parent }: NodeContext): boolean {
   );
 }
 
-function describeNorway(
+function describeCountryCode(
   source: string,
   context: NodeContext,
 ): string | undefined {
@@ -98,7 +98,7 @@ export function checkChangedValue(
     describeExponent(source) ??
     describeVersion(source, context) ??
     describeLeadingZero(source, context) ??
-    describeNorway(source, context);
+    describeCountryCode(source, context);
   if (description === undefined) return undefined;
   return {
     code: 'changedValue',

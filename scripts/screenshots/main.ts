@@ -14,6 +14,7 @@ import type { Layout, Scene } from './scene';
 const SETTLE_DELAY_MS = 600;
 // The steps run before a keyboard would shrink the screen below this height.
 const MIN_STEP_HEIGHT = 360;
+const SCALE_FACTOR = 2;
 
 const VIEWPORTS: Record<Layout, ViewportSize> = {
   phone: { width: 360, height: 780 },
@@ -39,7 +40,7 @@ async function captureScene(
       ...viewport,
       height: Math.max(viewport.height, MIN_STEP_HEIGHT),
     },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: SCALE_FACTOR,
   });
   const app = new PreviewDriver(page);
   await app.launchApp(scene.query);
@@ -55,7 +56,11 @@ async function captureScene(
 
 async function captureScenes(selector: RegExp): Promise<void> {
   const server = await startPreviewServer('development');
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    // The emulated scale does not reach the editor page's sandboxed frame.
+    args: [`--force-device-scale-factor=${SCALE_FACTOR}`],
+  });
   try {
     for (const scene of [...appScenes, ...editorScenes, ...overlayScenes]) {
       for (const layout of scene.layouts ?? ['phone']) {

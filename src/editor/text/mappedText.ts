@@ -80,6 +80,15 @@ export function toTextOffset(
     : pair.textOffset;
 }
 
+/** Scans to `pageOffset` once, so that the conversions near it are short. */
+export function moveOrigin<Text extends MappedText>(
+  mappedText: Text,
+  pageOffset: number,
+): Text {
+  const textOffset = toTextOffset(mappedText, pageOffset);
+  return { ...mappedText, origin: { textOffset, pageOffset } };
+}
+
 export function toPageRange(
   mappedText: MappedText,
   { start, end }: TextRange,
@@ -92,16 +101,14 @@ export function toPageRange(
 
 /** Converts the offsets of sorted `pageChanges` in one pass over the text between them. */
 export function toTextChanges(
-  mappedText: MappedText,
+  { text, pageLength, origin }: MappedText,
   pageChanges: TextChange[],
 ): TextChange[] {
-  const { text, pageLength } = mappedText;
-  let { origin } = mappedText;
+  let movedText = { text, pageLength, origin };
 
   function convertOffset(pageOffset: number): number {
-    const textOffset = toTextOffset({ text, pageLength, origin }, pageOffset);
-    origin = { textOffset, pageOffset };
-    return textOffset;
+    movedText = moveOrigin(movedText, pageOffset);
+    return movedText.origin.textOffset;
   }
 
   return pageChanges.map(({ start, end, insertedText }) => ({

@@ -33,21 +33,12 @@ test('an indexed scan equals a line-by-line scan, also after an edit', () => {
         );
         const startLine = (position % lines.length) + 1;
         for (const text of [original, edited]) {
-          expect(
-            findBlockBoundary(
-              createTextLineSource(text),
-              startLine,
-              direction,
-              level,
-            ),
-          ).toEqual(
-            findBlockBoundary(
-              createLineSource(text.toJSON()),
-              startLine,
-              direction,
-              level,
-            ),
-          );
+          const scanSource = source =>
+            findBlockBoundary(source, startLine, direction, level);
+          const arraySource = createLineSource(text.toJSON());
+          const expected = scanSource({ ...arraySource, findRun: undefined });
+          expect(scanSource(createTextLineSource(text))).toEqual(expected);
+          expect(scanSource(arraySource)).toEqual(expected);
         }
       },
     ),

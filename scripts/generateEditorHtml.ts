@@ -40,6 +40,9 @@ function bundleEntryPoint(
 
 const script = bundleEntryPoint('webview/main.ts', {
   WORKER_SOURCE: JSON.stringify(bundleEntryPoint('webview/worker/main.ts')),
+  // CodeMirror creates a segmenter as it loads, which takes a tenth of the page's start-up.
+  // Only its subword commands use it, and the page has none of them.
+  'Intl.Segmenter': 'undefined',
 });
 // Chromium before 108 accepts only the quoted form of a font format.
 const styles = bundleEntryPoint('webview/styles/page.css').replaceAll(

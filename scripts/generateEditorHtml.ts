@@ -40,7 +40,7 @@ function bundleEntryPoint(
 
 const script = bundleEntryPoint('webview/main.ts', {
   WORKER_SOURCE: JSON.stringify(bundleEntryPoint('webview/worker/main.ts')),
-  // CodeMirror creates a segmenter as it loads, which takes a tenth of the page's start-up.
+  // CodeMirror creates a segmenter as it loads, which delays the page's start.
   // Only its subword commands use it, and the page has none of them.
   'Intl.Segmenter': 'undefined',
 });
@@ -50,15 +50,17 @@ const styles = bundleEntryPoint('webview/styles/page.css').replaceAll(
   'format("woff2")',
 );
 
+// As a module, the main script runs in a later task than the bootstrap script.
 const html = `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1, user-scalable=no">
+<script>${bundleEntryPoint('webview/bootstrap.ts')}</script>
 <style>${styles}</style>
 </head>
-<body><script>${script}</script></body>
+<body><script type="module">${script}</script></body>
 </html>`;
 
 mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true });

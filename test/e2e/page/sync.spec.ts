@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { generateMap, LOADED_VERSION, test } from './pageHost';
+import { DEFAULT_OPTIONS, generateMap, LOADED_VERSION, test } from './pageHost';
 
 const APPEND_EDIT = {
   type: 'applyEdit',
@@ -14,6 +14,32 @@ test('asks for a document and confirms that it is shown', async ({ host }) => {
   await host.loadDocument('a: 1');
   await expect(host.content).toHaveText('a: 1');
   expect(await host.getMessages('documentLoaded')).toHaveLength(1);
+});
+
+test('handles the messages that arrive before its main script, in order', async ({
+  host,
+  page,
+}) => {
+  const earlyMessages = [
+    {
+      type: 'loadDocument',
+      epoch: 1,
+      text: 'a: 1',
+      selection: { anchor: 0, head: 0 },
+      options: DEFAULT_OPTIONS,
+    },
+    APPEND_EDIT,
+  ];
+  await page.addInitScript(messages => {
+    window.ReactNativeWebView.postMessage = () => {
+      for (const message of messages.splice(0)) {
+        const data = JSON.stringify(message);
+        document.dispatchEvent(new MessageEvent('message', { data }));
+      }
+    };
+  }, earlyMessages);
+  await page.reload();
+  await expect(host.content).toHaveText('a: 10');
 });
 
 for (const target of ['document', 'window']) {

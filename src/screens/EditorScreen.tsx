@@ -2,10 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import EditorLayout from '../components/editor/EditorLayout';
 import EditorOverlays from '../components/editor/EditorOverlays';
-import Layer from '../components/Layer';
 import { confirmLeave } from '../editor/close/closeDocument';
 import {
-  useDialogs,
   useIsPending,
   useRuntime,
   useSession,
@@ -28,15 +26,13 @@ function LeaveGuard(): null {
 
 export default function EditorScreen(): ReactNode {
   const navigation = useNavigation();
-  const hasOverlay = useDialogs(state => state.overlay !== null);
   const closeEditor = () => navigation.goBack();
   return (
     <>
       <LeaveGuard />
-      <Layer isCovered={hasOverlay}>
+      <EditorOverlays onClose={closeEditor}>
         <EditorLayout onBack={closeEditor} />
-      </Layer>
-      <EditorOverlays onClose={closeEditor} />
+      </EditorOverlays>
     </>
   );
 }

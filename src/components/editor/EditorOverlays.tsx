@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { closeOverlay, type OverlayName } from '../../dialogs/dialogStore';
 import { useDialogs, useRuntime } from '../../services/RuntimeContext';
+import Layer from '../Layer';
 import OverlayHost from '../overlays/OverlayHost';
 import EditorMenu from './EditorMenu';
 import GoToLineDialog from './GoToLineDialog';
@@ -10,10 +11,13 @@ import ValidationSheet from './validation/ValidationSheet';
 
 interface EditorOverlaysProps {
   onClose: () => void;
+  /** The editor. As a child, it does not re-render when an overlay opens or closes. */
+  children: ReactNode;
 }
 
 export default function EditorOverlays({
   onClose,
+  children,
 }: EditorOverlaysProps): ReactNode {
   const { dialogs } = useRuntime();
   const overlayName = useDialogs(state => state.overlay);
@@ -25,10 +29,13 @@ export default function EditorOverlays({
     review: <ReviewSheet />,
   };
   return (
-    <OverlayHost
-      value={overlayName}
-      onDismiss={() => closeOverlay(dialogs)}
-      renderOverlay={name => overlays[name]}
-    />
+    <>
+      <Layer isCovered={overlayName !== null}>{children}</Layer>
+      <OverlayHost
+        value={overlayName}
+        onDismiss={() => closeOverlay(dialogs)}
+        renderOverlay={name => overlays[name]}
+      />
+    </>
   );
 }

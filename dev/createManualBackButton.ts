@@ -1,6 +1,6 @@
 import type { BackButton } from '../src/dialogs/backButton';
 
-export interface ManualBackButton extends BackButton {
+interface ManualBackButton extends BackButton {
   /** Returns true if a handler took the press. */
   pressBack(): boolean;
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import type { AdFormat } from '../src/ads/adPacing';
 
-export type SystemScreen =
+type SystemScreen =
   | { kind: 'pick' }
   | { kind: 'create'; suggestedName: string }
   | { kind: 'ad'; format: AdFormat };

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { darkPalette } from '../../src/theme/colors';
 import { readXmlAttributes } from '../native/projectFiles';
 
-export interface LogoImage {
+interface LogoImage {
   sizePixels: number;
   /** The side of the centred square of the canvas that the image shows. */
   cropSize: number;

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   stopServer: () => Promise<void>;
 }

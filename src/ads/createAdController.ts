@@ -17,7 +17,7 @@ import {
 import type { AdConsent, AdService } from './adService';
 import { AD_TIMEOUT_MS, requestAd } from './requestAd';
 
-export interface AdState extends AdConsent {
+interface AdState extends AdConsent {
   /** `presenting` lasts from the request to show a loaded ad, which cannot be cancelled, until it closes. */
   status: 'idle' | 'loading' | 'presenting';
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Connectivity, NetworkState } from './connectivity';
 
-export interface ConnectivityState {
+interface ConnectivityState {
   isOffline: boolean;
   isRetrying: boolean;
   retryConnection: () => Promise<void>;

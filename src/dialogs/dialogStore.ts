@@ -7,13 +7,13 @@ export interface DialogAction<Label extends string = string> {
   variant: ActionVariant;
 }
 
-export interface DialogContent<Label extends string = string> {
+interface DialogContent<Label extends string = string> {
   title: string;
   message: string;
   actions: readonly DialogAction<Label>[];
 }
 
-export interface OpenDialog extends DialogContent {
+interface OpenDialog extends DialogContent {
   /** Closes the dialog with the chosen action's label, or with null to dismiss it. */
   onClose: (label: string | null) => void;
 }

@@ -1,6 +1,6 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 
-export interface Base64Codec {
+interface Base64Codec {
   encode(bytes: Uint8Array): string;
   decode(base64: string): Uint8Array;
 }

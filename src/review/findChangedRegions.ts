@@ -13,7 +13,7 @@ const ANCHOR_POSITIONS = [0.5, 0.3, 0.7];
 const MAX_SPLIT_DEPTH = 8;
 
 /** Corresponding whole lines of the two texts. */
-export interface Region {
+interface Region {
   savedText: string;
   text: string;
   /** The offset of the region in the whole current text. */

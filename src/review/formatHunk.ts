@@ -8,7 +8,7 @@ export interface FormattedLine {
   text: string;
 }
 
-export interface FormattedHunk {
+interface FormattedHunk {
   lines: FormattedLine[];
   omittedLineCount: number;
 }

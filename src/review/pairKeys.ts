@@ -7,7 +7,7 @@ import { findAnchors, type LineRange } from './findAnchors';
 /** The share of the remaining time that one range may use, so that later ranges have some too. */
 const RANGE_TIME_SHARE = 0.6;
 
-export interface Comparison {
+interface Comparison {
   /** One key for each line. */
   savedKeys: string[];
   keys: string[];

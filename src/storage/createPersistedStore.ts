@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { KeyValueStorage } from './keyValueStorage';
 
-export type StorageKey = 'recent' | 'settings' | 'adPacing';
+type StorageKey = 'recent' | 'settings' | 'adPacing';
 
 export interface PersistedStore<Value> extends Omit<
   StoreApi<Value>,

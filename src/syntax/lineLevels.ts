@@ -9,7 +9,7 @@ const DOCUMENT_MARKER_LEVEL = -1;
 const BLANK_OR_COMMENT = /^[ \t]*(#|$)/;
 const DOCUMENT_MARKER = /^(---|\.\.\.)([ \t]|$)/;
 
-export interface BlockBoundary {
+interface BlockBoundary {
   /** 0 or `lineCount + 1` if the block reaches the start or the end of the text. */
   lineNumber: number;
   /** The number of lines before the boundary that have exactly the block's level. */

@@ -1,7 +1,7 @@
 import type { QuickFix } from './types';
 
 /** A message that names the line of `offset`, which changes when an earlier document does. */
-export interface LineReferenceMessage {
+interface LineReferenceMessage {
   before: string;
   offset: number;
   after: string;

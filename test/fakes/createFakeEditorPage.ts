@@ -6,7 +6,7 @@ import {
 } from '../../webview/documentSync';
 import { runTask } from '../../webview/worker/runTask';
 
-export interface WorkerBehavior {
+interface WorkerBehavior {
   delayMs: number;
   shouldFail: boolean;
 }

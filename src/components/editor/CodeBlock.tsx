@@ -5,7 +5,7 @@ import { radius, spacing, TONE_COLORS, useTheme, type Tone } from '../../theme';
 import AppText from '../AppText';
 import CodeText from '../CodeText';
 
-export interface CodeLine {
+interface CodeLine {
   lineNumber: number;
   text: string;
   spans?: SyntaxSpan[];

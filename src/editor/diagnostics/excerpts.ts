@@ -15,7 +15,7 @@ const LINE_COUNT_BEFORE = 2;
 const LINE_COUNT_AFTER = 1;
 const MAX_PREVIEW_LINE_COUNT = 6;
 
-export interface ExcerptLine {
+interface ExcerptLine {
   lineNumber: number;
   text: string;
   spans: SyntaxSpan[];

@@ -14,13 +14,13 @@ import { convertLineEndings } from '../text/lineEndings';
 // Longer than the page's own worker timeout, so it ends only the wait for an unresponsive page.
 const TASK_TIMEOUT_MS = 65_000;
 
-export interface PageState {
+interface PageState {
   status: 'unmounted' | 'loading' | 'ready' | 'failed';
   hasFocus: boolean;
 }
 
 /** `outdated`: the task read another text than the caller's, or the page reloaded. Run it again. */
-export type TaskOutcome<Result> =
+type TaskOutcome<Result> =
   | { status: 'finished'; result: Result }
   | { status: 'outdated' }
   | { status: 'failed' };

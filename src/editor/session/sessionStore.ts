@@ -7,7 +7,7 @@ import { detectLineEnding, type LineEnding } from '../text/lineEndings';
 import { createMappedText, type MappedText } from '../text/mappedText';
 import type { EditHistory } from './editHistory';
 
-export interface OpenedDocument extends DecodedText {
+interface OpenedDocument extends DecodedText {
   /** Null for a document that Save cannot write in place. */
   file: FileReference | null;
   displayName: string;

@@ -18,7 +18,7 @@ export interface Entry {
   previousSibling: Entry | undefined;
 }
 
-export interface LineParts {
+interface LineParts {
   /** The column after the indentation and any list dashes. */
   contentColumn: number;
   key: string | undefined;

@@ -6,7 +6,7 @@ import type { Repair } from '../repairs/repair';
 import type { ErrorSite } from './errorSite';
 import { findLookaheadEnd, getErrorEnd, type TrialRunner } from './trials';
 
-export interface RepairChoice {
+interface RepairChoice {
   repair: Repair;
   /** False if a repair with a different meaning is about as likely. */
   isClear: boolean;

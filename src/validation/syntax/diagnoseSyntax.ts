@@ -28,7 +28,7 @@ import {
   type TrialRunner,
 } from './trials';
 
-export interface SyntaxDiagnosis {
+interface SyntaxDiagnosis {
   errors: Finding[];
   repairedText: string;
   /** The edits that produce `repairedText`, in the order in which they apply. */

@@ -16,7 +16,7 @@ import {
 } from './excerpt';
 
 /** The number of characters that trials may still parse. */
-export interface TrialBudget {
+interface TrialBudget {
   remainingLength: number;
 }
 

@@ -19,3 +19,8 @@ it('does not offer to remove the misaligned fence of a block scalar', () => {
   const { errors } = validateYaml('help: |\n  ```\n  run\n```\n');
   expect(errors[0].code).not.toBe('codeFence');
 });
+
+it('does not take backticks after U+2028 in a value for a fence line', () => {
+  const { errors } = validateYaml('a: b\u2028```\nc: [\n');
+  expect(errors).toMatchObject([{ code: 'unclosedBracket', line: 2 }]);
+});

@@ -1,9 +1,7 @@
 import { CST } from 'yaml';
 import type { Finding } from './finding';
-import { MAX_NESTING_DEPTH, MAX_NODE_COUNT } from './limits';
+import { MAX_NESTING_DEPTH, MAX_NODE_COUNT, TOO_COMPLEX_CODE } from './limits';
 import { createNodeCounter, exceedsNodeLimit } from './nodeCount';
-
-export const TOO_COMPLEX_CODE = 'tooComplex';
 
 export class ComplexityError extends Error {
   readonly finding: Finding;

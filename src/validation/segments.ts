@@ -1,7 +1,6 @@
 import { checkSegment, type SegmentResult } from './checkSegment';
-import { TOO_COMPLEX_CODE } from './complexity';
 import { mapOffsets, type Finding, type Findings } from './finding';
-import { MAX_DIAGNOSTIC_COUNT } from './limits';
+import { MAX_DIAGNOSTIC_COUNT, TOO_COMPLEX_CODE } from './limits';
 import { TEMPLATE_CODE } from './syntax/template';
 
 interface StreamResult extends Findings {

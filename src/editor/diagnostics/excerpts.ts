@@ -8,6 +8,7 @@ import {
 import { createLineSource } from '../../syntax/createLineSource';
 import { highlightLines } from '../../syntax/highlightLines';
 import type { SyntaxSpan } from '../../syntax/types';
+import { applyEdit } from '../../validation/textEdit';
 import type { QuickFix } from '../../validation/types';
 import type { TextPosition } from '../protocol';
 
@@ -61,14 +62,8 @@ export function getExcerpt(
 }
 
 /** Returns the first lines that `fix` changes in `lfText`, before and after. */
-export function getFixPreview(
-  lfText: string,
-  { start, end, insertedText }: QuickFix,
-): FormattedLine[] {
-  return diffTexts(
-    lfText,
-    lfText.slice(0, start) + insertedText + lfText.slice(end),
-  )
+export function getFixPreview(lfText: string, fix: QuickFix): FormattedLine[] {
+  return diffTexts(lfText, applyEdit(lfText, fix))
     .slice(0, MAX_PREVIEW_LINE_COUNT)
     .flatMap(hunk => formatHunk(hunk, MAX_PREVIEW_LINE_COUNT).lines)
     .slice(0, MAX_PREVIEW_LINE_COUNT);

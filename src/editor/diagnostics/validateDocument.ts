@@ -1,3 +1,4 @@
+import { TOO_COMPLEX_CODE } from '../../validation/limits';
 import type { ValidationResult } from '../../validation/types';
 import type { EditorContext, ValidationRun } from '../editorContext';
 import { isPending, runExclusively } from '../exclusiveOperation';
@@ -53,6 +54,6 @@ export function getUncheckedReason(
   if (!result)
     return 'The check stopped before it finished. You can still edit and save the file.';
   return (
-    result.errors.find(({ code }) => code === 'tooComplex')?.message ?? null
+    result.errors.find(({ code }) => code === TOO_COMPLEX_CODE)?.message ?? null
   );
 }

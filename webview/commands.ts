@@ -62,20 +62,12 @@ export function insertLineBreak(target: CommandTarget): boolean {
   const { from, to } = selection.main;
   const line = doc.lineAt(from);
   const column = from - line.from;
-  const contentColumn = getContentColumn(line.text);
-  // The content of an item that is moved below its dash keeps its column.
-  const isAfterDash =
-    column > getIndentation(line.text) &&
-    column <= contentColumn &&
-    contentColumn < line.length;
-  const indentation = isAfterDash
-    ? contentColumn
-    : getNextIndentation(
-        createTextLineSource(doc),
-        line.number,
-        column,
-        getIndentUnit(target.state),
-      );
+  const indentation = getNextIndentation(
+    createTextLineSource(doc),
+    line.number,
+    column,
+    getIndentUnit(target.state),
+  );
   // Spaces after the caret would misalign the moved text, unless they are its indentation.
   const endLine = doc.lineAt(to);
   const spaceCount =

@@ -35,7 +35,16 @@ export function getNextIndentation(
   column: number,
   indentWidth: number,
 ): number {
-  const textBefore = source.getLine(lineNumber).slice(0, column);
+  const line = source.getLine(lineNumber);
+  const contentColumn = getContentColumn(line);
+  // The content of an item that is moved below its dash keeps its column.
+  const isAfterDash =
+    column > getIndentation(line) &&
+    column <= contentColumn &&
+    contentColumn < line.length;
+  if (isAfterDash) return contentColumn;
+
+  const textBefore = line.slice(0, column);
   const types = listTokenTypes(source, lineNumber, column);
   const firstIndicator = types.find(
     type => type === 'map-value-ind' || FLOW_START_TYPES.includes(type),
